@@ -1,0 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+
+/** For a screen whose top is dark in both color schemes. It applies while the screen is focused. */
+export function LightStatusBar() {
+  return useIsFocused() ? <StatusBar style="light" /> : null;
+}

@@ -1,0 +1,8 @@
+export { useAnnouncement } from './useAnnouncement';
+export { useCommand } from './useCommand';
+export { useDayStartMs, useMinuteStartMs } from './useCurrentTime';
+export { useIsLargeText } from './useIsLargeText';
+export { useIsWideLayout } from './useIsWideLayout';
+export { useServices } from './useServices';
+export { useTabBarClearance } from './useTabBarClearance';
+export { useToastClearance } from './useToastClearance';

@@ -1,0 +1,2 @@
+export { FONT_FAMILIES, RADII, SIZES, SPACING, TONES, TYPOGRAPHY } from './tokens';
+export { useColors } from './useColors';
