@@ -1,1 +1,21 @@
-export const messages = {};
+export const messages = {
+  title: 'Notifications',
+  markAllRead: 'Mark all read',
+  unread: 'Unread',
+  emptyTitle: 'No notifications yet',
+  emptyMessage: 'New loads, changes and messages from dispatch appear here.',
+  failedTitle: 'Notifications did not load',
+  offline: 'Showing saved notifications',
+  olderFailed: 'Older notifications did not load.',
+  olderOffline: 'Connect to see older notifications.',
+  loadCancelledSince: 'This load was cancelled',
+  loadReassignedSince: 'This load is no longer yours',
+  automatic: {
+    loadAssigned: 'New load %{loadNumber}',
+    loadChanged: 'Load %{loadNumber} changed',
+    loadReassigned: 'Load %{loadNumber} reassigned',
+    loadCancelled: 'Load %{loadNumber} cancelled',
+    ticketRejected: 'Ticket %{ticketNumber} rejected',
+    ticketRejectedBody: 'Open the ticket to correct it.',
+  },
+};

@@ -1,1 +1,21 @@
-export const messages = {};
+export const messages = {
+  title: 'Notificaciones',
+  markAllRead: 'Marcar leídas',
+  unread: 'Sin leer',
+  emptyTitle: 'Aún no hay notificaciones',
+  emptyMessage: 'Las cargas nuevas, los cambios y los mensajes de despacho aparecen aquí.',
+  failedTitle: 'No se pudieron obtener las notificaciones',
+  offline: 'Mostrando notificaciones guardadas',
+  olderFailed: 'No se pudieron obtener las notificaciones anteriores.',
+  olderOffline: 'Conéctese para ver notificaciones anteriores.',
+  loadCancelledSince: 'Esta carga se canceló',
+  loadReassignedSince: 'Esta carga ya no es suya',
+  automatic: {
+    loadAssigned: 'Nueva carga %{loadNumber}',
+    loadChanged: 'Carga %{loadNumber} modificada',
+    loadReassigned: 'Carga %{loadNumber} reasignada',
+    loadCancelled: 'Carga %{loadNumber} cancelada',
+    ticketRejected: 'Ticket %{ticketNumber} rechazado',
+    ticketRejectedBody: 'Abra el ticket para corregirlo.',
+  },
+};

@@ -1,1 +1,51 @@
-export const settings = {};
+export const settings = {
+  title: 'Ajustes',
+  version: 'Haulslip %{version}',
+  sync: {
+    heading: 'Sincronización',
+    synced: 'Todos los tickets enviados',
+    queued: { one: '%{count} ticket en cola', other: '%{count} tickets en cola' },
+    failed: { one: '%{count} ticket fallido', other: '%{count} tickets fallidos' },
+    needsAction: {
+      one: '%{count} ticket requiere su atención',
+      other: '%{count} tickets requieren su atención',
+    },
+    offline: 'Sin conexión',
+    lastSynced: 'Última sincronización: %{time}',
+    neverSynced: 'Aún sin sincronizar',
+    syncNow: 'Sincronizar ahora',
+    succeeded: 'Sincronizado con despacho',
+    review: 'Revisar tickets',
+  },
+  device: {
+    heading: 'Este dispositivo',
+    language: 'Idioma',
+    languageValue: 'Español · del dispositivo',
+    notifications: 'Notificaciones',
+    granted: 'Activadas',
+    denied: 'Desactivadas',
+    undetermined: 'Sin activar',
+    deniedNote: 'Los mensajes de despacho siguen apareciendo en la campana de Cargas.',
+    undeterminedNote: 'Toque para recibir avisos de despacho.',
+    openSettingsHint: 'Abre los ajustes del sistema',
+    settingsFailed: 'Abra los ajustes de su dispositivo para cambiar esto.',
+    changePassword: 'Cambiar contraseña',
+  },
+  signOut: {
+    action: 'Cerrar sesión',
+    title: '¿Cerrar sesión?',
+    message: 'Necesitará señal para volver a iniciar sesión.',
+    queuedTitle: {
+      one: 'Hay %{count} ticket sin enviar',
+      other: 'Hay %{count} tickets sin enviar',
+    },
+    queuedMessage:
+      'Los tickets que conserve se enviarán a despacho cuando vuelva a iniciar sesión en este dispositivo. Ningún otro conductor puede verlos.',
+    keep: 'Conservar tickets',
+    discard: 'Descartar tickets',
+    discardTitle: { one: '¿Descartar %{count} ticket?', other: '¿Descartar %{count} tickets?' },
+    discardMessage: 'Los tickets sin enviar y sus fotos se eliminarán para siempre.',
+    confirmDiscard: 'Descartar para siempre',
+    busy: 'Cerrando sesión…',
+  },
+};

@@ -1,0 +1,36 @@
+import { translateErrorCode } from './errorText';
+import { formatDateTime, formatQuantity, joinDetails } from './format';
+import { translate } from './index';
+
+function formatLoadSummary({ material, quantity, unit, scheduledAt }) {
+  return joinDetails(material, formatQuantity(quantity, unit), formatDateTime(scheduledAt));
+}
+
+const AUTOMATIC_MESSAGES = {
+  load_assigned: { titleKey: 'messages.automatic.loadAssigned', formatBody: formatLoadSummary },
+  load_changed: { titleKey: 'messages.automatic.loadChanged', formatBody: formatLoadSummary },
+  load_reassigned: {
+    titleKey: 'messages.automatic.loadReassigned',
+    formatBody: () => translateErrorCode('load_reassigned'),
+  },
+  load_cancelled: {
+    titleKey: 'messages.automatic.loadCancelled',
+    formatBody: ({ reason }) => reason || translateErrorCode('load_cancelled'),
+  },
+  ticket_rejected: {
+    titleKey: 'messages.automatic.ticketRejected',
+    formatBody: ({ reason }) => reason || translate('messages.automatic.ticketRejectedBody'),
+  },
+};
+
+/**
+ * Returns `{ title, body }` in the driver's language. A written message, or one of a kind that
+ * this release does not know, keeps the server's text.
+ */
+export function getMessageText({ kind, params, title, body }) {
+  const template = AUTOMATIC_MESSAGES[kind];
+  if (!template) {
+    return { title, body };
+  }
+  return { title: translate(template.titleKey, params), body: template.formatBody(params) };
+}
