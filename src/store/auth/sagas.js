@@ -1,0 +1,82 @@
+import { all, call, getContext, put, select } from 'redux-saga/effects';
+
+import { findOrphanedPhotos, restoreDriverRecords } from '../../domain/recovery';
+import { callApi, callOptional, callStorage, withLock } from '../effects';
+import { clockOffsetMeasured } from '../sync/slice';
+import { selectSession } from './selectors';
+import { sessionUpdated } from './slice';
+
+const TOKEN_RENEWAL_INTERVAL_MS = 24 * 60 * 60_000;
+
+/** Orders writes to the secure store, so that a late write cannot restore an ended session. */
+export function withSessionLock(saga) {
+  return (...args) => withLock('session', saga, ...args);
+}
+
+/** Reads a driver's stored records. It runs before the session starts, while nothing writes. */
+export function* readDriverRecords(driver) {
+  const { photoFiles } = yield getContext('adapters');
+  const recordStorage = yield getContext('recordStorage');
+  const [entries, photoFileNames] = yield all([
+    call(callStorage, recordStorage.readEntries),
+    call(callStorage, photoFiles.listPhotos),
+  ]);
+
+  const now = new Date().toISOString();
+  const { supersededItems, ...records } = restoreDriverRecords({
+    entries,
+    photoFileNames,
+    driver,
+    now,
+  });
+  for (const { ticket } of supersededItems) {
+    const key = { kind: 'queue', driverId: driver.id, id: ticket.id };
+    yield call(callOptional, recordStorage.removeRecord, key);
+  }
+  for (const fileName of findOrphanedPhotos({ entries, photoFileNames })) {
+    yield call(callOptional, photoFiles.deletePhoto, fileName);
+  }
+  return records;
+}
+
+export function* measureClockOffset(serverTime) {
+  yield put(clockOffsetMeasured(Date.parse(serverTime) - Date.now()));
+}
+
+const updateSession = withSessionLock(function* (updatedFields) {
+  const session = yield select(selectSession);
+  const updatedSession = { ...session, ...updatedFields };
+  if (JSON.stringify(updatedSession) !== JSON.stringify(session)) {
+    const credentialStorage = yield getContext('credentialStorage');
+    yield put(sessionUpdated(updatedSession));
+    // If this fails, the stored token is still valid, and is renewed after the next launch.
+    yield call(callOptional, credentialStorage.writeSession, updatedSession);
+  }
+});
+
+export function* syncProfile() {
+  const api = yield getContext('api');
+  const { driver, company, serverTime } = yield call(callApi, api.auth.getProfile);
+  yield call(measureClockOffset, serverTime);
+  yield call(updateSession, { driver, company });
+
+  const { tokenIssuedAt } = yield select(selectSession);
+  if (Date.parse(serverTime) - Date.parse(tokenIssuedAt) > TOKEN_RENEWAL_INTERVAL_MS) {
+    const { token } = yield call(callApi, api.auth.renewToken);
+    yield call(updateSession, { token, tokenIssuedAt: serverTime });
+  }
+}
+
+/** Removes what the next driver must not see. Queued tickets stay, under their driver's id. */
+export const clearSessionData = withSessionLock(function* () {
+  const { imageCache, pushChannel } = yield getContext('adapters');
+  const credentialStorage = yield getContext('credentialStorage');
+  const flushCache = yield getContext('flushCache');
+  const operations = [
+    credentialStorage.removeSession,
+    flushCache,
+    imageCache.clear,
+    pushChannel.dismissNotifications,
+  ];
+  yield all(operations.map((operation) => call(callOptional, operation)));
+});

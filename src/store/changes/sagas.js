@@ -1,0 +1,90 @@
+import { call, delay, getContext, put, race, select, take, takeEvery } from 'redux-saga/effects';
+
+import { UNDO_TIMEOUT_MS } from '../../domain/limits';
+import { getNextSequenceNumber } from '../../domain/queue';
+import { ApiError } from '../../services/errors';
+import { appDeactivated } from '../device/slice';
+import { callApi, callOptional } from '../effects';
+import { loadReceived } from '../loads/slice';
+import { messageRead } from '../messages/slice';
+import { removeRecord, withRecordLock, writeRecord } from '../records';
+import { getServerTime } from '../sync/clock';
+import { syncRequested } from '../sync/slice';
+import { showToast } from '../toast/slice';
+import { selectChanges, selectNextChange } from './selectors';
+import { changeAdded, changeReleased, changeRemoved } from './slice';
+
+/** Stores a change durably, shows it, and returns its id. */
+export const addChange = withRecordLock(function* (fields, { isUndoable }) {
+  const { createUuid } = yield getContext('adapters');
+  const change = {
+    ...fields,
+    id: createUuid(),
+    sequenceNumber: getNextSequenceNumber(yield select(selectChanges)),
+    changedAt: yield call(getServerTime),
+  };
+  yield call(writeRecord, 'change', change.id, change);
+  yield put(changeAdded({ change, isUndoable }));
+  return change.id;
+});
+
+function isRefusal(error) {
+  return error instanceof ApiError && !error.isRetryable;
+}
+
+function* sendLoadStatus(change) {
+  const api = yield getContext('api');
+  try {
+    yield put(loadReceived(yield call(callApi, api.loads.updateStatus, change)));
+  } catch (error) {
+    if (!isRefusal(error)) {
+      throw error;
+    }
+    yield put(showToast({ errorCode: error.code, tone: 'error' }));
+    yield put(syncRequested(['loads']));
+  }
+}
+
+function* sendReadMarks({ messageIds, changedAt: readAt }) {
+  const api = yield getContext('api');
+  for (const messageId of messageIds) {
+    try {
+      yield call(callApi, api.messages.markRead, { messageId, readAt });
+      yield put(messageRead({ messageId, readAt }));
+    } catch (error) {
+      if (!isRefusal(error)) {
+        throw error;
+      }
+      yield put(showToast({ errorCode: error.code, tone: 'error' }));
+    }
+  }
+}
+
+/** Sends pending changes in order. A refused one is dropped, which rolls it back on screen. */
+export function* sendChanges() {
+  let change;
+  while ((change = yield select(selectNextChange))) {
+    yield call(change.type === 'loadStatus' ? sendLoadStatus : sendReadMarks, change);
+    // Both requests are idempotent, so a record that stays behind is only sent again.
+    yield call(callOptional, removeRecord, 'change', change.id);
+    yield put(changeRemoved(change.id));
+  }
+}
+
+function* releaseChange({ payload: { change, isUndoable } }) {
+  if (isUndoable) {
+    // Timers stop in the background, and drivers often switch to the maps app right after the tap.
+    yield race([delay(UNDO_TIMEOUT_MS), take(appDeactivated.type)]);
+  }
+  // The lock lets an Undo that is in progress finish first.
+  yield call(
+    withRecordLock(function* () {
+      yield put(changeReleased(change.id));
+    }),
+  );
+  yield put(syncRequested(['changes']));
+}
+
+export function* watchChanges() {
+  yield takeEvery(changeAdded.type, releaseChange);
+}

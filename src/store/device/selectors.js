@@ -1,0 +1,2 @@
+export const selectIsNetworkUp = (state) => state.device.isNetworkUp;
+export const selectIsAppActive = (state) => state.device.isAppActive;

@@ -1,0 +1,1 @@
+export { restorationRequested as retryLaunch } from './slice';

@@ -1,0 +1,2 @@
+/** @returns {'restoring' | 'ready' | 'storageUnreadable'} */
+export const selectLaunchStatus = (state) => state.launch;
