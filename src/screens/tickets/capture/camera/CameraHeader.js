@@ -1,0 +1,53 @@
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton, ThemedText } from '../../../../components/ui';
+import { translate } from '../../../../i18n';
+import { SIZES, SPACING } from '../../../../theme';
+import { getDraftTitle } from '../captureText';
+
+/** Without `onToggleTorch`, the torch button is absent. */
+export function CameraHeader({ draft, isTorchOn, onToggleTorch, onClose }) {
+  return (
+    <View style={styles.header}>
+      <IconButton
+        variant="overlay"
+        icon="close"
+        label={translate('common.close')}
+        onPress={onClose}
+      />
+      <View style={styles.titles}>
+        <ThemedText role="heading" variant="subtitle" color="onOverlay" style={styles.centered}>
+          {getDraftTitle(draft)}
+        </ThemedText>
+        <ThemedText
+          variant={draft.load ? 'mono' : 'caption'}
+          color="onOverlayVariant"
+          numberOfLines={1}
+          style={styles.centered}
+        >
+          {draft.load?.loadNumber ?? translate('capture.unscheduled')}
+        </ThemedText>
+      </View>
+      <View style={styles.torch}>
+        {onToggleTorch && (
+          <IconButton
+            variant={isTorchOn ? 'overlayAccent' : 'overlay'}
+            icon={isTorchOn ? 'flashlight' : 'flashlight-outline'}
+            label={translate(
+              isTorchOn ? 'capture.camera.turnTorchOff' : 'capture.camera.turnTorchOn',
+            )}
+            onPress={onToggleTorch}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // zIndex keeps the header above the mask of FrameGuide.
+  header: { zIndex: 1, flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  titles: { flex: 1, justifyContent: 'center' },
+  centered: { textAlign: 'center' },
+  torch: { width: SIZES.touchTarget },
+});

@@ -1,0 +1,8 @@
+import { useSyncExternalStore } from 'react';
+
+import { useServices } from '../../../../hooks';
+
+export function useIsAppActive() {
+  const { appState } = useServices().adapters;
+  return useSyncExternalStore(appState.subscribe, appState.isActive);
+}

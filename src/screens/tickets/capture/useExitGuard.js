@@ -1,0 +1,50 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useDispatch } from 'react-redux';
+
+import { discardDraft } from '../../../store/drafts/commands';
+import { showToast } from '../../../store/toast/slice';
+
+/**
+ * Intercepts every exit (Close, Android's back button, the iOS swipe) from a changed draft until
+ * the driver confirms, and leaves the screen once the draft is finished. While `onBack` is set,
+ * an exit calls it instead.
+ */
+export function useExitGuard({ draft, isFinished, onBack }) {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const [interceptedAction, setInterceptedAction] = useState(null);
+  const confirmedActionRef = useRef(null);
+
+  usePreventRemove(!isFinished && (draft.isChanged || Boolean(onBack)), ({ data }) => {
+    if (onBack) {
+      onBack();
+    } else {
+      Keyboard.dismiss();
+      setInterceptedAction(data.action);
+    }
+  });
+
+  useEffect(() => {
+    if (!isFinished) return;
+    if (confirmedActionRef.current) {
+      navigation.dispatch(confirmedActionRef.current);
+    } else {
+      navigation.goBack();
+    }
+  }, [isFinished, navigation]);
+
+  async function confirmExit() {
+    confirmedActionRef.current = interceptedAction;
+    setInterceptedAction(null);
+    const { errorCode } = await dispatch(discardDraft({ ticketId: draft.ticketId }));
+    if (errorCode) dispatch(showToast({ errorCode, tone: 'error' }));
+  }
+
+  return {
+    isConfirming: interceptedAction !== null,
+    confirmExit,
+    cancelExit: () => setInterceptedAction(null),
+  };
+}
