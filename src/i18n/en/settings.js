@@ -12,7 +12,6 @@ export const settings = {
     neverSynced: 'Not synced yet',
     syncNow: 'Sync now',
     succeeded: 'Synced with dispatch',
-    review: 'Review tickets',
   },
   device: {
     heading: 'This device',
@@ -32,6 +31,7 @@ export const settings = {
     action: 'Sign out',
     title: 'Sign out?',
     message: 'You will need signal to sign in again.',
+    confirm: 'Yes, sign out',
     queuedTitle: {
       one: '%{count} ticket is not sent yet',
       other: '%{count} tickets are not sent yet',

@@ -45,8 +45,6 @@ export const tickets = {
     noMatchMessage: 'Check the ticket or load number, or try part of it.',
     noMatchInFilterMessage: 'Check the number, or search under All.',
     clearSearch: 'Clear search',
-    noSavedMatchTitle: 'Nothing saved here matches',
-    noSavedMatchMessage: 'Connect to look through your older tickets.',
     failedTitle: 'Tickets did not load',
     olderFailed: 'Older tickets did not load.',
     olderOffline: 'Connect to see older tickets.',
@@ -76,7 +74,6 @@ export const tickets = {
     notFoundTitle: 'Ticket not found',
     notFoundMessage: 'It may have been deleted. Your other tickets are in History.',
     offlineTitle: 'Ticket not saved on this device',
-    offlineMessage: 'Connect to see it.',
     failedTitle: 'The ticket did not load',
   },
   notice: {
@@ -104,6 +101,7 @@ export const tickets = {
   },
   action: {
     retry: 'Retry now',
+    attemptStarted: 'Trying to send the ticket…',
     edit: 'Edit',
     finishEdit: 'Finish editing',
     delete: 'Delete',
@@ -119,5 +117,6 @@ export const tickets = {
     delete: 'Delete ticket',
     discardTitle: 'Discard your changes?',
     discardMessage: 'Dispatch keeps the ticket as you first sent it.',
+    discard: 'Yes, discard',
   },
 };

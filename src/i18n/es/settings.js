@@ -15,7 +15,6 @@ export const settings = {
     neverSynced: 'Aún sin sincronizar',
     syncNow: 'Sincronizar ahora',
     succeeded: 'Sincronizado con despacho',
-    review: 'Revisar tickets',
   },
   device: {
     heading: 'Este dispositivo',
@@ -35,6 +34,7 @@ export const settings = {
     action: 'Cerrar sesión',
     title: '¿Cerrar sesión?',
     message: 'Necesitará señal para volver a iniciar sesión.',
+    confirm: 'Sí, cerrar sesión',
     queuedTitle: {
       one: 'Hay %{count} ticket sin enviar',
       other: 'Hay %{count} tickets sin enviar',

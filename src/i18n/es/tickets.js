@@ -45,8 +45,6 @@ export const tickets = {
     noMatchMessage: 'Revise el número de ticket o de carga, o escriba solo una parte.',
     noMatchInFilterMessage: 'Revise el número o busque en Todos.',
     clearSearch: 'Borrar búsqueda',
-    noSavedMatchTitle: 'Ningún ticket guardado coincide',
-    noSavedMatchMessage: 'Conéctese para buscar en sus tickets anteriores.',
     failedTitle: 'No se pudieron obtener los tickets',
     olderFailed: 'No se pudieron obtener los tickets anteriores.',
     olderOffline: 'Conéctese para ver tickets anteriores.',
@@ -76,7 +74,6 @@ export const tickets = {
     notFoundTitle: 'Ticket no encontrado',
     notFoundMessage: 'Puede que se haya eliminado. Sus demás tickets están en Historial.',
     offlineTitle: 'Ticket no guardado en este dispositivo',
-    offlineMessage: 'Conéctese para verlo.',
     failedTitle: 'No se pudo obtener el ticket',
   },
   notice: {
@@ -104,6 +101,7 @@ export const tickets = {
   },
   action: {
     retry: 'Reintentar ahora',
+    attemptStarted: 'Intentando enviar el ticket…',
     edit: 'Editar',
     finishEdit: 'Terminar de editar',
     delete: 'Eliminar',
@@ -119,5 +117,6 @@ export const tickets = {
     delete: 'Eliminar ticket',
     discardTitle: '¿Descartar sus cambios?',
     discardMessage: 'Despacho conserva el ticket tal como usted lo envió primero.',
+    discard: 'Sí, descartar',
   },
 };

@@ -1,0 +1,101 @@
+import { useCallback, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { DayGroupedList } from '../../components/dayList/DayGroupedList';
+import { PressableArea, ScreenContainer, ThemedText, TitleBar } from '../../components/ui';
+import { groupByDay } from '../../domain/history';
+import { translate } from '../../i18n';
+import { ROUTES } from '../../navigation/routeNames';
+import { fetchOlderMessages, markMessagesRead } from '../../store/messages/commands';
+import { selectHasOlderMessages, selectMessages } from '../../store/messages/selectors';
+import { selectSyncStatus } from '../../store/sync/selectors';
+import { showToast } from '../../store/toast/slice';
+import { SIZES } from '../../theme';
+import { MessageRow } from './MessageRow';
+
+const TEXT_KEYS = {
+  offline: 'messages.offline',
+  failedTitle: 'messages.failedTitle',
+  olderFailed: 'messages.olderFailed',
+  olderOffline: 'messages.olderOffline',
+};
+
+export function NotificationsScreen({ navigation }) {
+  const dispatch = useDispatch();
+  const messages = useSelector(selectMessages);
+  const hasOlderMessages = useSelector(selectHasOlderMessages);
+  const syncStatus = useSelector((state) => selectSyncStatus(state, 'messages'));
+
+  const dayGroups = useMemo(() => groupByDay(messages, (message) => message.sentAt), [messages]);
+  const unreadIds = messages.filter((message) => !message.read).map((message) => message.id);
+  const fetchOlderPage = useCallback(() => dispatch(fetchOlderMessages()), [dispatch]);
+
+  const markRead = useCallback(
+    async (messageIds) => {
+      const { errorCode } = await dispatch(markMessagesRead({ messageIds }));
+      if (errorCode) {
+        dispatch(showToast({ errorCode, tone: 'error' }));
+      }
+    },
+    [dispatch],
+  );
+
+  const openMessage = useCallback(
+    ({ id, read, ticketId, loadId }) => {
+      if (!read) {
+        markRead([id]);
+      }
+      if (ticketId) {
+        navigation.navigate(ROUTES.TICKET_DETAIL, { ticketId });
+      } else if (loadId) {
+        navigation.navigate(ROUTES.LOAD_DETAIL, { loadId });
+      }
+    },
+    [markRead, navigation],
+  );
+
+  const renderMessage = useCallback(
+    ({ item }) => <MessageRow message={item} onPress={openMessage} />,
+    [openMessage],
+  );
+
+  const markAllButton = unreadIds.length > 0 && (
+    <PressableArea onPress={() => markRead(unreadIds)} style={styles.markAllButton}>
+      <ThemedText variant="captionStrong" color="primary">
+        {translate('messages.markAllRead')}
+      </ThemedText>
+    </PressableArea>
+  );
+
+  const header = (
+    <TitleBar
+      title={translate('messages.title')}
+      trailing={markAllButton}
+      onBack={() => navigation.goBack()}
+    />
+  );
+
+  return (
+    <ScreenContainer isNarrow isScrollable={false} header={header}>
+      <DayGroupedList
+        testID="message-list"
+        dayGroups={dayGroups}
+        renderItem={renderMessage}
+        syncStatus={syncStatus}
+        hasOlderItems={hasOlderMessages}
+        fetchOlderPage={fetchOlderPage}
+        placeholder={{
+          icon: 'notifications-outline',
+          title: translate('messages.emptyTitle'),
+          message: translate('messages.emptyMessage'),
+        }}
+        textKeys={TEXT_KEYS}
+      />
+    </ScreenContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  markAllButton: { minHeight: SIZES.touchTarget, justifyContent: 'center' },
+});

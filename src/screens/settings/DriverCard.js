@@ -1,0 +1,53 @@
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { Card, MonoSpan, ThemedText } from '../../components/ui';
+import { translate } from '../../i18n';
+import { joinDetails } from '../../i18n/format';
+import { selectCompany, selectDriver } from '../../store/auth/selectors';
+import { RADII, SIZES, useColors } from '../../theme';
+
+function getInitials(displayName) {
+  const words = displayName.trim().split(/\s+/).slice(0, 2);
+  return words.map(([firstCharacter = '']) => firstCharacter.toUpperCase()).join('');
+}
+
+export function DriverCard() {
+  const colors = useColors();
+  const driver = useSelector(selectDriver);
+  const company = useSelector(selectCompany);
+  // The screen can render once more between the sign-out and its own removal.
+  if (!driver) {
+    return null;
+  }
+  const { displayName, truckNumber } = driver;
+
+  return (
+    <Card accessible style={styles.card}>
+      <View aria-hidden style={[styles.avatar, { backgroundColor: colors.primary }]}>
+        <ThemedText variant="title" color="onPrimary" allowFontScaling={false}>
+          {getInitials(displayName)}
+        </ThemedText>
+      </View>
+      <View style={styles.texts}>
+        <ThemedText variant="subtitle">{displayName}</ThemedText>
+        <ThemedText variant="caption" color="onSurfaceVariant">
+          {joinDetails(company.name, truckNumber && `${translate('common.truck')} `)}
+          <MonoSpan>{truckNumber}</MonoSpan>
+        </ThemedText>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: 14 },
+  avatar: {
+    width: SIZES.control,
+    height: SIZES.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.full,
+  },
+  texts: { flex: 1 },
+});
