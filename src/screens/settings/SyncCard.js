@@ -33,12 +33,14 @@ export function SyncCard({ onReviewTickets }) {
   const [runSync, isSyncing] = useCommand(syncNow);
   const { icon, tone, title } = getQueueSummary(queueCounts);
 
+  // syncNow shows its own toast for a refusal.
   async function handleSyncPress() {
     const { errorCode } = await runSync();
-    const toast = errorCode
-      ? { errorCode, tone: 'error' }
-      : { textKey: 'settings.sync.succeeded', tone: 'success' };
-    dispatch(showToast(toast));
+    if (!errorCode) {
+      dispatch(showToast({ textKey: 'settings.sync.succeeded', tone: 'success' }));
+    } else if (errorCode === 'network_error') {
+      dispatch(showToast({ errorCode, tone: 'error' }));
+    }
   }
 
   return (

@@ -3,13 +3,11 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { DayGroupedList } from '../../../components/dayList/DayGroupedList';
 import { TicketRow } from '../../../components/tickets/TicketRow';
-import { groupByDay } from '../../../domain/history';
+import { groupByDay, isDeviceOnlyStatus } from '../../../domain/history';
 import { selectSyncStatus } from '../../../store/sync/selectors';
 import { fetchOlderTickets } from '../../../store/tickets/commands';
-import { selectHistory, selectTickets } from '../../../store/tickets/selectors';
+import { selectHistory, selectTicketsById } from '../../../store/tickets/selectors';
 import { formatDayTotals, getUnfetchedBoundaryMs } from './dayTotals';
-
-const QUEUE_STATUSES = ['queued', 'uploading', 'failed'];
 
 const TEXT_KEYS = {
   offline: 'tickets.history.offline',
@@ -21,9 +19,9 @@ const TEXT_KEYS = {
 export function HistoryList({ query, selectedTicketId, placeholder, onOpenTicket }) {
   const dispatch = useDispatch();
   const { tickets, hasOlderTickets } = useSelector((state) => selectHistory(state, query));
-  const allTickets = useSelector(selectTickets);
+  const ticketsById = useSelector(selectTicketsById);
   const syncStatus = useSelector((state) =>
-    QUEUE_STATUSES.includes(query.status) ? 'ready' : selectSyncStatus(state, 'tickets'),
+    isDeviceOnlyStatus(query.status) ? 'ready' : selectSyncStatus(state, 'tickets'),
   );
 
   const dayGroups = useMemo(() => groupByDay(tickets, (ticket) => ticket.capturedAt), [tickets]);
@@ -32,8 +30,8 @@ export function HistoryList({ query, selectedTicketId, placeholder, onOpenTicket
   const getDayDetail = useMemo(() => {
     const isIncomplete = hasOlderTickets || syncStatus !== 'ready';
     const unfetchedBoundaryMs = getUnfetchedBoundaryMs(tickets, isIncomplete);
-    return (group) => formatDayTotals(group, { unfetchedBoundaryMs, allTickets });
-  }, [tickets, allTickets, hasOlderTickets, syncStatus]);
+    return (group) => formatDayTotals(group, { unfetchedBoundaryMs, ticketsById });
+  }, [tickets, ticketsById, hasOlderTickets, syncStatus]);
 
   const renderTicket = useCallback(
     ({ item }) => (

@@ -15,11 +15,11 @@ export function getUnfetchedBoundaryMs(tickets, hasOlderTickets) {
 }
 
 /** Returns null for a day that may be incomplete, because a partial total would understate pay. */
-export function formatDayTotals({ dayStartMs, data }, { unfetchedBoundaryMs, allTickets }) {
+export function formatDayTotals({ dayStartMs, data }, { unfetchedBoundaryMs, ticketsById }) {
   if (dayStartMs <= unfetchedBoundaryMs) {
     return null;
   }
-  const { ticketCount, netTons } = getTicketTotals(data, allTickets);
+  const { ticketCount, netTons } = getTicketTotals(data, ticketsById);
   return joinDetails(
     ticketCount > 0 && translate('tickets.history.ticketCount', { count: ticketCount }),
     netTons > 0 && formatTonsWithUnit(netTons),
