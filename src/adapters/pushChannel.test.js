@@ -1,3 +1,5 @@
+import '../../test/mockDeviceModules';
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
@@ -5,10 +7,6 @@ import { Platform } from 'react-native';
 import { createLocalNotifications } from './localNotifications';
 import { createPushChannel } from './pushChannel';
 
-jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-notifications');
 
