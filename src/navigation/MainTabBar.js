@@ -1,0 +1,135 @@
+import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { CountBadge, Icon, PressableArea, ThemedText, useListPaneWidth } from '../components/ui';
+import { useToastClearance } from '../hooks';
+import { translate } from '../i18n';
+import { selectQueueCounts } from '../store/queue/selectors';
+import { RADII, SIZES, SPACING, useColors } from '../theme';
+import { ROUTES } from './routeNames';
+
+const TABS = {
+  [ROUTES.LOADS]: { icon: 'cube', labelKey: 'common.tabs.loads' },
+  [ROUTES.NEW_TICKET]: { icon: 'camera', labelKey: 'common.tabs.newTicket' },
+  [ROUTES.HISTORY]: { icon: 'receipt', labelKey: 'common.tabs.history' },
+  [ROUTES.SETTINGS]: { icon: 'settings', labelKey: 'common.tabs.settings' },
+};
+
+function TabButton({ routeName, isSelected, unsentCount = 0, needsAction = false, onPress }) {
+  const colors = useColors();
+  const { icon, labelKey } = TABS[routeName];
+  const color = isSelected ? 'primary' : 'onSurfaceVariant';
+  const accessibleName = [
+    translate(labelKey),
+    unsentCount > 0 && translate('common.tabs.unsentTickets', { count: unsentCount }),
+    needsAction && translate('common.tabs.needsAction'),
+  ]
+    .filter(Boolean)
+    .join(', ');
+
+  return (
+    <PressableArea
+      role="tab"
+      aria-label={accessibleName}
+      aria-selected={isSelected}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={translate(labelKey)}
+      onPress={onPress}
+      style={styles.tab}
+    >
+      <View
+        style={[
+          styles.indicator,
+          { backgroundColor: isSelected ? colors.primaryContainer : colors.transparent },
+        ]}
+      >
+        <Icon name={isSelected ? icon : `${icon}-outline`} size={24} color={color} />
+        <CountBadge count={unsentCount} isError={needsAction} style={styles.badge} />
+      </View>
+      <ThemedText
+        variant="label"
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.2}
+      >
+        {translate(labelKey)}
+      </ThemedText>
+    </PressableArea>
+  );
+}
+
+function HistoryTabButton(props) {
+  const { totalCount, needsActionCount } = useSelector(selectQueueCounts);
+  return <TabButton unsentCount={totalCount} needsAction={needsActionCount > 0} {...props} />;
+}
+
+/** Floats over the screen. On a tablet it keeps to the list pane, at the same position on every tab. */
+export function MainTabBar({ state, navigation, insets }) {
+  const colors = useColors();
+  const width = useListPaneWidth();
+  const setTabBarHeight = useContext(BottomTabBarHeightCallbackContext);
+  const handleToastClearanceLayout = useToastClearance();
+
+  function handleLayout(event) {
+    setTabBarHeight(event.nativeEvent.layout.height);
+    handleToastClearanceLayout(event);
+  }
+
+  function handleTabPress(route) {
+    const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    if (!event.defaultPrevented) {
+      navigation.navigate(route.name);
+    }
+  }
+
+  const barColors = {
+    backgroundColor: colors.surface,
+    borderColor: colors.outlineVariant,
+    boxShadow: `0 6px 24px ${colors.shadow}`,
+  };
+  return (
+    <View
+      onLayout={handleLayout}
+      style={[styles.anchor, { width, paddingBottom: Math.max(insets.bottom, SPACING.lg) }]}
+    >
+      <View role="tablist" style={[styles.bar, barColors]}>
+        {state.routes.map((route, routeIndex) => {
+          const Tab = route.name === ROUTES.HISTORY ? HistoryTabButton : TabButton;
+          return (
+            <Tab
+              key={route.key}
+              routeName={route.name}
+              isSelected={routeIndex === state.index}
+              onPress={() => handleTabPress(route)}
+            />
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  anchor: { position: 'absolute', bottom: 0, paddingHorizontal: 14, pointerEvents: 'box-none' },
+  bar: { flexDirection: 'row', paddingHorizontal: SPACING.xs, borderWidth: 1, borderRadius: 24 },
+  // Widths grow from each label's own, so a long label fits a 320-point screen.
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: SIZES.touchTarget,
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: 9,
+  },
+  indicator: {
+    width: 56,
+    height: 32,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.button,
+  },
+  badge: { position: 'absolute', top: -4, left: 32 },
+});

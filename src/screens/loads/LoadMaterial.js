@@ -1,0 +1,28 @@
+import { StyleSheet, View } from 'react-native';
+
+import { ThemedText } from '../../components/ui';
+import { formatNumber, formatQuantityUnit } from '../../i18n/format';
+import { SPACING } from '../../theme';
+
+export function LoadMaterial({ load }) {
+  return (
+    <View accessible style={styles.row}>
+      <ThemedText variant="title" style={styles.material}>
+        {load.material}
+      </ThemedText>
+      <ThemedText variant="title">
+        {formatNumber(load.quantity)}
+        <ThemedText variant="caption" color="onSurfaceVariant" style={styles.unit}>
+          {` ${formatQuantityUnit(load.quantity, load.unit)}`}
+        </ThemedText>
+      </ThemedText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
+  // The quantity wraps below when less than this basis would be left for the material.
+  material: { flexGrow: 1, flexBasis: '55%' },
+  unit: { letterSpacing: 0, lineHeight: 27 },
+});

@@ -1,0 +1,103 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
+
+import { IconButton, ThemedText } from '../../../components/ui';
+import { useDayStartMs } from '../../../hooks';
+import { translate } from '../../../i18n';
+import { formatNumber, formatTons, formatWeekdayDate, joinDetails } from '../../../i18n/format';
+import { ROUTES } from '../../../navigation/routeNames';
+import { selectDriver } from '../../../store/auth/selectors';
+import { selectUnreadCount } from '../../../store/messages/selectors';
+import { RADII, SPACING, useColors } from '../../../theme';
+
+function TotalFigure({ value, label }) {
+  return (
+    <View accessible role="group" aria-label={`${label}: ${value}`} style={styles.figure}>
+      <ThemedText variant="title" color="onHeader">
+        {value}
+      </ThemedText>
+      <ThemedText variant="caption" color="onHeaderVariant">
+        {label}
+      </ThemedText>
+    </View>
+  );
+}
+
+function NotificationsButton() {
+  const navigation = useNavigation();
+  const unreadCount = useSelector(selectUnreadCount);
+  return (
+    <IconButton
+      variant="header"
+      icon="notifications-outline"
+      label={
+        unreadCount > 0
+          ? translate('loads.list.unreadNotifications', { count: unreadCount })
+          : translate('loads.list.notifications')
+      }
+      badgeCount={unreadCount}
+      onPress={() => navigation.navigate(ROUTES.NOTIFICATIONS)}
+    />
+  );
+}
+
+export function LoadsHeader({ totals }) {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const dayStartMs = useDayStartMs();
+  const truckNumber = useSelector(selectDriver)?.truckNumber;
+  const { deliveredCount, loadCount, netTons, ticketCount } = totals;
+
+  return (
+    <View
+      style={[
+        styles.header,
+        { backgroundColor: colors.header, paddingTop: insets.top + SPACING.md },
+      ]}
+    >
+      <View style={styles.titleRow}>
+        <View style={styles.titles}>
+          <ThemedText role="heading" variant="headline" color="onHeader">
+            {translate('common.tabs.loads')}
+          </ThemedText>
+          <ThemedText variant="caption" color="onHeaderVariant">
+            {joinDetails(
+              formatWeekdayDate(dayStartMs),
+              truckNumber && `${translate('common.truck')} ${truckNumber}`,
+            )}
+          </ThemedText>
+        </View>
+        <NotificationsButton />
+      </View>
+      {loadCount + ticketCount > 0 && (
+        <View style={styles.totals}>
+          <TotalFigure
+            value={translate('loads.totals.deliveredOfAll', { deliveredCount, loadCount })}
+            label={translate('loads.totals.delivered')}
+          />
+          <TotalFigure value={formatTons(netTons)} label={translate('loads.totals.tons')} />
+          <TotalFigure
+            value={formatNumber(ticketCount)}
+            label={translate('loads.totals.tickets')}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: 18,
+    borderBottomLeftRadius: RADII.sheet,
+    borderBottomRightRadius: RADII.sheet,
+  },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  titles: { flex: 1 },
+  totals: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  figure: { flexGrow: 1, minWidth: '28%' },
+});

@@ -1,0 +1,73 @@
+import { useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { StatusBarBackdrop } from '../../../components/StatusBarBackdrop';
+import { ListPlaceholder, SplitView } from '../../../components/ui';
+import { findCurrentLoad } from '../../../domain/loadGroups';
+import { useIsLargeText, useIsWideLayout } from '../../../hooks';
+import { translate } from '../../../i18n';
+import { ROUTES } from '../../../navigation/routeNames';
+import { LoadDetailPane } from '../detail/LoadDetailPane';
+import { LoadList } from './LoadList';
+import { LoadsHeader } from './LoadsHeader';
+import { LoadsNotices } from './LoadsNotices';
+import { useLoadGroups } from './useLoadGroups';
+
+export function LoadsScreen({ navigation }) {
+  const isWide = useIsWideLayout();
+  // With large text the header scrolls with the list, or it would leave no room for a card.
+  const isHeaderScrollable = useIsLargeText();
+  const { groups, loadIdsWithoutTicket, totals } = useLoadGroups();
+  const [selectedLoadId, setSelectedLoadId] = useState(null);
+
+  // The first selection is stored, so the pane does not switch when its load changes status.
+  if (isWide && !selectedLoadId && groups.length > 0) {
+    setSelectedLoadId(findCurrentLoad(groups).id);
+  }
+
+  const openLoad = useCallback(
+    (loadId) =>
+      isWide ? setSelectedLoadId(loadId) : navigation.navigate(ROUTES.LOAD_DETAIL, { loadId }),
+    [isWide, navigation],
+  );
+
+  const header = <LoadsHeader totals={totals} />;
+  const list = (
+    <>
+      {!isHeaderScrollable && header}
+      <LoadList
+        groups={groups}
+        loadIdsWithoutTicket={loadIdsWithoutTicket}
+        selectedLoadId={isWide ? selectedLoadId : null}
+        header={
+          <>
+            {isHeaderScrollable && header}
+            <LoadsNotices />
+          </>
+        }
+        onLoadPress={openLoad}
+      />
+    </>
+  );
+  const detail = selectedLoadId ? (
+    <LoadDetailPane key={selectedLoadId} loadId={selectedLoadId} />
+  ) : (
+    <ListPlaceholder
+      icon="map-outline"
+      tone="neutral"
+      title={translate('loads.detail.noSelectionTitle')}
+      message={translate('loads.detail.noSelectionMessage')}
+    />
+  );
+
+  return (
+    <View style={styles.screen}>
+      <SplitView list={list} detail={detail} />
+      <StatusBarBackdrop />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+});
