@@ -1,3 +1,4 @@
+const LEADING_TEXT = /^[^\d+]*/;
 const EXTENSION_SEPARATOR = /(?:ext(?:ension|ensión)?\.?|x|#|,)\s*(?=\d)/i;
 
 function extractDigits(text) {
@@ -9,12 +10,14 @@ function extractDigits(text) {
  * An extension follows a comma, which the dialer takes as a pause.
  */
 export function getPhoneUrl(phoneText) {
-  const [numberText, extensionText] = phoneText.split(EXTENSION_SEPARATOR);
+  const [numberText, extensionText] = phoneText
+    .replace(LEADING_TEXT, '')
+    .split(EXTENSION_SEPARATOR);
   const digits = extractDigits(numberText);
   if (!digits) {
     return null;
   }
-  const prefix = /^\D*\+/.test(numberText) ? '+' : '';
+  const prefix = numberText.startsWith('+') ? '+' : '';
   const extension = extensionText ? `,${extractDigits(extensionText)}` : '';
   return `tel:${prefix}${digits}${extension}`;
 }
