@@ -1,0 +1,3 @@
+from haulslip.cli import app
+
+app(prog_name="python -m haulslip")

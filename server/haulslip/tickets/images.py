@@ -1,0 +1,49 @@
+"""JPEG decoding, off the event loop."""
+
+import asyncio
+import io
+from concurrent.futures import ThreadPoolExecutor
+from pathlib import Path
+from typing import BinaryIO
+
+from PIL import Image, ImageOps
+
+from haulslip.errors import InvalidPhotoError
+
+MAX_PIXEL_COUNT = 25_000_000
+THUMBNAIL_SIZE = (320, 320)
+THUMBNAIL_QUALITY = 70
+
+# Few threads, which bounds the memory of concurrent decodes.
+_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="jpeg")
+
+
+def _decode_jpeg(file: BinaryIO) -> None:
+    try:
+        image = Image.open(file, formats=["JPEG"])
+        if image.width * image.height > MAX_PIXEL_COUNT:
+            size = f"{image.width} x {image.height}"
+            raise InvalidPhotoError(f"The photo ({size}) exceeds {MAX_PIXEL_COUNT} pixels.")
+        # verify() misses truncation. A decode at the smallest scale reads every byte.
+        image.draft("L", (1, 1))
+        image.load()
+    except (OSError, SyntaxError, ValueError, Image.DecompressionBombError):
+        raise InvalidPhotoError from None
+
+
+def _encode_thumbnail(path: Path) -> bytes:
+    output = io.BytesIO()
+    with Image.open(path, formats=["JPEG"]) as image:
+        image.thumbnail(THUMBNAIL_SIZE, reducing_gap=1)
+        ImageOps.exif_transpose(image).convert("RGB").save(
+            output, "JPEG", quality=THUMBNAIL_QUALITY
+        )
+    return output.getvalue()
+
+
+async def validate_jpeg(file: BinaryIO) -> None:
+    await asyncio.get_running_loop().run_in_executor(_executor, _decode_jpeg, file)
+
+
+async def create_thumbnail(path: Path) -> bytes:
+    return await asyncio.get_running_loop().run_in_executor(_executor, _encode_thumbnail, path)

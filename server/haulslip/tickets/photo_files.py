@@ -1,0 +1,65 @@
+"""Photo files under MEDIA_DIR.
+
+Every upload gets a new random name, so a file is never overwritten, and a late deletion can
+never remove the file of a newer upload of the same key.
+"""
+
+import asyncio
+import logging
+import os
+from collections.abc import Iterable
+from datetime import UTC, datetime
+from pathlib import Path
+from uuid import uuid4
+
+import aiofiles
+from starlette.datastructures import UploadFile
+
+COPY_CHUNK_BYTES = 1024 * 1024
+
+logger = logging.getLogger(__name__)
+
+
+def _sync_directory(directory: Path) -> None:
+    descriptor = os.open(directory, os.O_RDONLY)
+    try:
+        os.fsync(descriptor)
+    finally:
+        os.close(descriptor)
+
+
+def _publish_file(temporary_path: Path, path: Path) -> None:
+    temporary_path.rename(path)
+    _sync_directory(path.parent)
+    # Another worker may have created the day's directory and not yet synced its parent.
+    _sync_directory(path.parent.parent)
+
+
+async def store_file(media_directory: Path, upload: UploadFile) -> str:
+    """Write `upload` durably, and return its path relative to `media_directory`."""
+    relative_path = f"{datetime.now(UTC):%Y-%m-%d}/{uuid4().hex}.jpg"
+    path = media_directory / relative_path
+    temporary_path = path.with_suffix(".tmp")
+    # Without `parents`, so that a missing MEDIA_DIR fails instead of being recreated empty.
+    await asyncio.to_thread(path.parent.mkdir, exist_ok=True)
+    await upload.seek(0)
+    try:
+        async with aiofiles.open(temporary_path, "xb") as file:
+            while chunk := await upload.read(COPY_CHUNK_BYTES):
+                await file.write(chunk)
+            await file.flush()
+            await asyncio.to_thread(os.fsync, file.fileno())
+        await asyncio.to_thread(_publish_file, temporary_path, path)
+    except OSError:
+        await delete_files(media_directory, [temporary_path.relative_to(media_directory)])
+        raise
+    return relative_path
+
+
+async def delete_files(media_directory: Path, relative_paths: Iterable[str | Path]) -> None:
+    """Delete files that no row refers to. A failure only wastes space, so it is not raised."""
+    for relative_path in relative_paths:
+        try:
+            await asyncio.to_thread((media_directory / relative_path).unlink, missing_ok=True)
+        except OSError as error:
+            logger.warning("Unreferenced file %s was not deleted: %r", relative_path, error)
