@@ -1,0 +1,11 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const repositoryRoot = path.resolve(__dirname, '..');
+const config = getDefaultConfig(__dirname);
+
+config.watchFolders = ['src', 'assets', 'node_modules'].map((directoryName) =>
+  path.join(repositoryRoot, directoryName),
+);
+
+module.exports = config;
