@@ -19,7 +19,7 @@ function createProject(platform) {
     testMatch: ['<rootDir>/**/*.test.js'],
     modulePathIgnorePatterns: ['<rootDir>/server/', '<rootDir>/dev/package.json', '/dist/$'],
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/mockNativeModules.js'],
-    setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup.js', '<rootDir>/test/mockCamera.js'],
     moduleNameMapper: {
       '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
     },

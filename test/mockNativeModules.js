@@ -1,1 +1,21 @@
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+jest.mock('expo-font', () => ({
+  ...jest.requireActual('expo-font'),
+  useFonts: () => [true, null],
+  isLoaded: () => true,
+}));
+
+jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
+
+jest.mock('expo-localization', () => {
+  const getLocales = jest.fn();
+  return { getLocales, useLocales: getLocales, getCalendars: jest.fn(() => [{}]) };
+});
+
+jest.mock('../src/services/reportError');

@@ -92,9 +92,11 @@ export const closeDraft = createDraftCommand(function* ({ ticketId, isChanged })
 
 export const discardDraft = createDraftCommand(({ ticketId }) => removeDraft(ticketId));
 
-export const attachDraftLoad = createDraftCommand(function* ({ ticketId }, { loadId }) {
+export const attachDraftLoad = createDraftCommand(function* ({ ticketId, values }, { loadId }) {
   const load = loadId ? yield call(getExisting, selectLoadById, loadId) : null;
-  yield put(draftChanged({ ticketId, ...getLoadFields(load, yield select(selectDriver)) }));
+  const loadFields = getLoadFields(load, yield select(selectDriver));
+  const material = values.material || (load?.material ?? '');
+  yield put(draftChanged({ ticketId, ...loadFields, values: { ...values, material } }));
   yield call(saveDraft, ticketId);
 });
 
