@@ -3,7 +3,8 @@ import { formatDateTime, formatQuantity, joinDetails } from './format';
 import { translate } from './index';
 
 function formatLoadSummary({ material, quantity, unit, scheduledAt }) {
-  return joinDetails(material, formatQuantity(quantity, unit), formatDateTime(scheduledAt));
+  const schedule = translate('messages.automatic.schedule', { time: formatDateTime(scheduledAt) });
+  return `${joinDetails(material, formatQuantity(quantity, unit))}\n${schedule}`;
 }
 
 const AUTOMATIC_MESSAGES = {

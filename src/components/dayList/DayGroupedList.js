@@ -87,6 +87,13 @@ export function DayGroupedList({
     [getDayDetail, todayStartMs],
   );
 
+  function getFailureMessage() {
+    if (isOnline) {
+      return translateErrorCode(olderPages.errorCode ?? 'network_error');
+    }
+    return hasOlderItems ? translate(textKeys.olderOffline) : translateErrorCode('offline');
+  }
+
   function renderEmptyState() {
     if (!isIncomplete) {
       return <ListPlaceholder {...placeholder} />;
@@ -99,9 +106,7 @@ export function DayGroupedList({
         icon="cloud-offline-outline"
         tone="warning"
         title={translate(textKeys.failedTitle)}
-        message={translateErrorCode(
-          isOnline ? (olderPages.errorCode ?? 'network_error') : 'offline',
-        )}
+        message={getFailureMessage()}
         action={retryAction}
       />
     );

@@ -11,7 +11,7 @@ import { fetchOlderMessages, markMessagesRead } from '../../store/messages/comma
 import { selectHasOlderMessages, selectMessages } from '../../store/messages/selectors';
 import { selectSyncStatus } from '../../store/sync/selectors';
 import { showToast } from '../../store/toast/slice';
-import { SIZES } from '../../theme';
+import { SIZES, SPACING } from '../../theme';
 import { MessageRow } from './MessageRow';
 
 const TEXT_KEYS = {
@@ -77,7 +77,7 @@ export function NotificationsScreen({ navigation }) {
   );
 
   return (
-    <ScreenContainer isNarrow isScrollable={false} header={header}>
+    <ScreenContainer isNarrow isScrollable={false} header={header} contentStyle={styles.content}>
       <DayGroupedList
         testID="message-list"
         dayGroups={dayGroups}
@@ -97,5 +97,7 @@ export function NotificationsScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
+  // The first day heading brings its own top padding.
+  content: { marginTop: -SPACING.sm },
   markAllButton: { minHeight: SIZES.touchTarget, justifyContent: 'center' },
 });

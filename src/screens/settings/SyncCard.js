@@ -33,12 +33,11 @@ export function SyncCard({ onReviewTickets }) {
   const [runSync, isSyncing] = useCommand(syncNow);
   const { icon, tone, title } = getQueueSummary(queueCounts);
 
-  // syncNow shows its own toast for a refusal.
   async function handleSyncPress() {
     const { errorCode } = await runSync();
     if (!errorCode) {
       dispatch(showToast({ textKey: 'settings.sync.succeeded', tone: 'success' }));
-    } else if (errorCode === 'network_error') {
+    } else if (errorCode !== 'session_ended') {
       dispatch(showToast({ errorCode, tone: 'error' }));
     }
   }
