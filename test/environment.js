@@ -32,6 +32,19 @@ afterEach(() => {
   jest.clearAllTimers();
 });
 
+const flushPromises = () => new Promise((resolve) => process.nextTick(resolve));
+
+/** Like jest.advanceTimersByTimeAsync, which spends a real millisecond on every fake timer. */
+async function advanceTimers(durationMs) {
+  let hasElapsed = false;
+  await flushPromises();
+  setTimeout(() => (hasElapsed = true), durationMs);
+  while (!hasElapsed) {
+    jest.advanceTimersToNextTimer();
+    await flushPromises();
+  }
+}
+
 function getChangedValues(ticketFields) {
   const emptyValues = createFormValues({});
   const entries = Object.entries(createFormValues(ticketFields)).filter(
@@ -79,7 +92,7 @@ export function createEnvironment({ isSignedIn = true } = {}) {
       let result;
       await environment.wrapUpdate(async () => {
         Promise.resolve(operation()).then((value) => (result = value));
-        await jest.advanceTimersByTimeAsync(durationMs);
+        await advanceTimers(durationMs);
       });
       return result;
     },

@@ -5,6 +5,10 @@ import { PHONE_SIZE, setDeviceLocale, setWindowSize } from './deviceSettings';
 
 setUpTests();
 
+// redux-persist logs a failed write itself, also one that a test injected.
+const logError = console.error;
+console.error = (...args) => args.some((arg) => arg?.isInjected) || logError(...args);
+
 beforeEach(() => {
   setDeviceLocale('en-US');
   setWindowSize(PHONE_SIZE);

@@ -34,9 +34,10 @@ export function createQueueItem(ticket, sequenceNumber) {
   };
 }
 
-/** Keeps only what DELETE and the notice of its refusal need. */
+/** Keeps only the ids, and the number for the notice that the deletion came too late. */
 export function createDeletedItem({ ticket, sequenceNumber }) {
-  const remainder = { id: ticket.id, ticketNumber: ticket.ticketNumber, photoKeys: [] };
+  const { id, ticketNumber, correctsTicketId } = ticket;
+  const remainder = { id, ticketNumber, correctsTicketId, photoKeys: [] };
   return { ...createQueueItem(remainder, sequenceNumber), status: 'deleted' };
 }
 

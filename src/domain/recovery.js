@@ -64,10 +64,8 @@ export function restoreDriverRecords({ entries, photoFileNames, driver, now }) {
         photoFileNames.includes(getPhotoFileName(draft.ticketId, photoKey)),
       ),
     }));
-  const items = [...itemsById.values()];
   return {
-    queueItems: items.filter((item) => !isItemSuperseded(item, storedItems)),
-    supersededItems: items.filter((item) => isItemSuperseded(item, storedItems)),
+    queueItems: [...itemsById.values()].filter((item) => !isItemSuperseded(item, storedItems)),
     drafts,
     changes: getRecords(ownEntries, 'change'),
   };

@@ -25,6 +25,8 @@ export function createDevice(backend) {
       permissionStatus: 'granted',
       promptAnswer: 'granted',
       displayed: [],
+      /** Every notification so far, the dismissed ones too. */
+      log: [],
       /** The data of the tap that launches the app. */
       launchTapData: null,
     },
@@ -50,6 +52,7 @@ export function createDevice(backend) {
     /**
      * Makes the next `count` calls of `operation`, such as 'keyValueStorage.setItem', for which
      * `matches(...args)` holds meet a fault: 'fail', 'delay' by `delayMs`, or 'killAfter'.
+     * `operation` can also be a list.
      */
     injectFault(fault) {
       faults.push({ type: 'fail', count: Infinity, ...fault });

@@ -53,6 +53,7 @@ export function createScriptedPushChannel({ backend, notifications, isOnline }) 
     async displayNotification(notification) {
       if (notifications.permissionStatus === 'granted') {
         notifications.displayed.push(notification);
+        notifications.log.push(notification);
       }
     },
 

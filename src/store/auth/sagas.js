@@ -22,21 +22,10 @@ export function* readDriverRecords(driver) {
     call(callStorage, photoFiles.listPhotos),
   ]);
 
-  const now = new Date().toISOString();
-  const { supersededItems, ...records } = restoreDriverRecords({
-    entries,
-    photoFileNames,
-    driver,
-    now,
-  });
-  for (const { ticket } of supersededItems) {
-    const key = { kind: 'queue', driverId: driver.id, id: ticket.id };
-    yield call(callOptional, recordStorage.removeRecord, key);
-  }
   for (const fileName of findOrphanedPhotos({ entries, photoFileNames })) {
     yield call(callOptional, photoFiles.deletePhoto, fileName);
   }
-  return records;
+  return restoreDriverRecords({ entries, photoFileNames, driver, now: new Date().toISOString() });
 }
 
 export function* measureClockOffset(serverTime) {

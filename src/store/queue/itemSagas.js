@@ -34,12 +34,14 @@ export function* enqueueTicket(ticket) {
 }
 
 /**
- * Removes the records before the photos, so that no record is ever left without its photos. The
- * draft goes first: once the queue record is gone, nothing shows that the draft was submitted.
+ * Removes the records before the photos, so that no record is left without its photos. The queue
+ * record goes last, because it is what marks a leftover draft or original as superseded.
  */
 export function* removeItem({ ticket }) {
-  yield call(removeRecord, 'draft', ticket.id);
-  yield call(removeRecord, 'queue', ticket.id);
+  for (const ticketId of [ticket.correctsTicketId, ticket.id].filter(Boolean)) {
+    yield call(removeRecord, 'draft', ticketId);
+    yield call(removeRecord, 'queue', ticketId);
+  }
   yield put(itemRemoved(ticket.id));
   yield call(deletePhotos, ticket.id, ticket.photoKeys);
 }

@@ -1,6 +1,7 @@
 import { buffers } from 'redux-saga';
 import { actionChannel, all, call, delay, put, race, select, take } from 'redux-saga/effects';
 
+import { getRetryDelayMs } from '../../domain/queue';
 import { CodedError } from '../../services/errors';
 import { syncProfile } from '../auth/sagas';
 import { sendChanges } from '../changes/sagas';
@@ -11,8 +12,6 @@ import { syncLoads } from '../loads/sagas';
 import { syncMessages } from '../messages/sagas';
 import { syncTickets } from '../tickets/sagas';
 import { syncFailed, syncRequested, syncSucceeded } from './slice';
-
-const RETRY_DELAY_MS = 30_000;
 
 const SYNC_SAGAS = {
   changes: sendChanges,
@@ -58,10 +57,14 @@ function* runSyncWorker(resource) {
     buffers.sliding(1),
   );
   try {
+    let failureCount = 0;
     while (true) {
       const isNetworkUp = yield select(selectIsNetworkUp);
       const error = isNetworkUp ? yield call(syncResource, resource) : null;
-      yield error?.isRetryable ? race([take(triggers), delay(RETRY_DELAY_MS)]) : take(triggers);
+      failureCount = error?.isRetryable ? failureCount + 1 : 0;
+      yield failureCount > 0
+        ? race([take(triggers), delay(getRetryDelayMs(failureCount))])
+        : take(triggers);
     }
   } finally {
     triggers.close();
