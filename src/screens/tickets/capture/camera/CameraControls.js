@@ -117,7 +117,7 @@ export function CameraControls({
           isIconTrailing
           variant={hasPhoto ? 'overlayAccent' : 'overlay'}
           icon="arrow-forward"
-          label={translate('capture.camera.next')}
+          label={translate('capture.next')}
           onPress={onNext}
         />
       </View>

@@ -21,7 +21,7 @@ export function CameraHeader({ draft, isTorchOn, onToggleTorch, onClose }) {
         </ThemedText>
         <ThemedText
           variant={draft.load ? 'mono' : 'caption'}
-          color="onOverlayVariant"
+          color="onOverlay"
           numberOfLines={1}
           style={styles.centered}
         >

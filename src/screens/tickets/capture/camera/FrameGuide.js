@@ -10,7 +10,7 @@ const FRAME_RADIUS = 20;
 const CORNER_SIZE = 44;
 const CORNER_WIDTH = 5;
 const CORNER_OFFSET = -2;
-// The mask is a border around the frame, wide enough to reach every edge of a tablet.
+// The mask is the frame's outline, wide enough to reach every edge of a tablet.
 const MASK_WIDTH = 800;
 
 const CORNER_POSITIONS = [
@@ -35,8 +35,7 @@ export function FrameGuide(status) {
       <ThemedText variant="bodyStrong" color="onOverlay" style={styles.instruction}>
         {statusText || translate('capture.camera.guide')}
       </ThemedText>
-      <View aria-hidden style={styles.frame}>
-        <View style={[styles.mask, { borderColor: colors.overlayMask }]} />
+      <View aria-hidden style={[styles.frame, { outlineColor: colors.overlayMask }]}>
         {CORNER_POSITIONS.map((position, index) => (
           <View
             key={index}
@@ -61,12 +60,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: 30,
   },
   instruction: { zIndex: 1, textAlign: 'center' },
-  frame: { flex: 1, width: '100%', maxWidth: 600, pointerEvents: 'none' },
-  mask: {
-    position: 'absolute',
-    inset: -MASK_WIDTH,
-    borderWidth: MASK_WIDTH,
-    borderRadius: MASK_WIDTH + FRAME_RADIUS,
+  frame: {
+    flex: 1,
+    width: '100%',
+    maxWidth: 600,
+    borderRadius: FRAME_RADIUS,
+    outlineStyle: 'solid',
+    outlineWidth: MASK_WIDTH,
+    pointerEvents: 'none',
   },
   corner: {
     position: 'absolute',

@@ -66,7 +66,13 @@ export function TicketFields({ draft, form, fieldFocus }) {
       {!load && <TextField {...getOptionalFieldProps('pickupText')} />}
       {!load && <TextField {...getOptionalFieldProps('deliveryText')} />}
       <TextField {...getOptionalFieldProps('material')} />
-      <TextField {...getFieldProps('note')} isLast multiline placeholder={optionalText} />
+      <TextField
+        {...getFieldProps('note')}
+        isLast
+        multiline
+        scrollEnabled={false}
+        placeholder={optionalText}
+      />
       {form.isDigitalAllowed && (
         <DigitalSignature
           digital={values.digital}

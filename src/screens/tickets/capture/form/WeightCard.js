@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 
 import { Button, PerforatedCard } from '../../../../components/ui';
 import { createWeightEntry, parseWeights } from '../../../../domain/weights';
-import { useIsLargeText } from '../../../../hooks';
+import { useIsWideLayout } from '../../../../hooks';
 import { translate } from '../../../../i18n';
 import { formatTonsWithUnit } from '../../../../i18n/format';
 import { selectLastTareTons } from '../../../../store/tickets/selectors';
@@ -13,7 +13,7 @@ import { LockedNet } from './LockedNet';
 import { WeightFeedback } from './WeightFeedback';
 import { WeightInput } from './WeightInput';
 
-// Below this, two columns would clip a weight with four decimals.
+// Below this width at 100% text, two columns would clip "72,460".
 const TWO_COLUMN_MIN_WIDTH = 360;
 
 /** `editedField` has text that the driver is still typing, so it is not yet converted or judged. */
@@ -27,8 +27,9 @@ export const WeightCard = memo(function WeightCard({
   onChangeValue,
   onChangeEditedField,
 }) {
-  const { width } = useWindowDimensions();
-  const isStacked = useIsLargeText() || width < TWO_COLUMN_MIN_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const paneWidth = useIsWideLayout() ? width / 2 : width;
+  const isStacked = paneWidth / fontScale < TWO_COLUMN_MIN_WIDTH;
   const lastTareTons = useSelector((state) => selectLastTareTons(state, truckNumber));
   const entries = { gross, tare, net };
   const weights = parseWeights(entries);
@@ -87,9 +88,10 @@ export const WeightCard = memo(function WeightCard({
     <PerforatedCard footer={netSection}>
       <View style={[styles.inputs, !isStacked && styles.row]}>
         {renderInput('gross', !isStacked && styles.column)}
+        {isStacked && renderFeedback('gross')}
         {renderInput('tare', !isStacked && styles.column)}
       </View>
-      {renderFeedback('gross')}
+      {!isStacked && renderFeedback('gross')}
       {renderFeedback('tare')}
       {tare.text === '' && lastTareTons !== null && (
         <Button

@@ -23,7 +23,8 @@ export function WeightInput({ field, entry, weight, isEditing, fieldFocus, ...in
       hint={isPounds && !showsPounds && formatPounds(weight.pounds)}
       keyboardType="decimal-pad"
       autoComplete="off"
-      selectTextOnFocus
+      // The iOS decimal pad has no return key, and the toolbar that replaces it defaults to English.
+      inputAccessoryViewButtonLabel={translate('capture.next')}
       {...fieldFocus.getNextKeyProps(field)}
       {...inputProps}
     />
