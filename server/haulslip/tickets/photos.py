@@ -6,7 +6,6 @@ from uuid import UUID
 
 from fastapi import Request, Response
 from fastapi.responses import FileResponse
-from python_multipart.exceptions import FormParserError
 from sqlalchemy import bindparam
 from sqlmodel import select
 from starlette.datastructures import FormData, UploadFile
@@ -75,7 +74,7 @@ async def _parse_form(request: Request) -> FormData:
     )
     try:
         return await parser.parse()
-    except (MultiPartException, FormParserError) as error:
+    except MultiPartException as error:
         raise ValidationFailedError({"photos": f"must be file parts: {error}"}) from None
 
 

@@ -1,0 +1,122 @@
+"""Checks every route of the application, so that a new route cannot skip authorization."""
+
+import pytest
+from fastapi.routing import iter_route_contexts
+
+from haulslip.main import build_api
+from tests.support.clients import Client, get_error
+
+PUBLIC_ROUTES = {
+    ("GET", "/health"),
+    ("GET", "/ready"),
+    ("GET", "/openapi.json"),
+    ("HEAD", "/openapi.json"),
+    ("POST", "/auth/login"),
+    ("POST", "/auth/password-reset"),
+    ("POST", "/auth/password-reset/confirm"),
+    # It authenticates by its first frame: see live/test_websocket.py.
+    ("WEBSOCKET", "/ws"),
+}
+API = build_api()
+OPENAPI = API.openapi()
+ALL_ROUTES = {
+    (method, route.path or route.original_route.path)
+    for route in iter_route_contexts(API.routes)
+    for method in route.methods or ["WEBSOCKET"]
+}
+PROTECTED_ROUTES = sorted(ALL_ROUTES - PUBLIC_ROUTES)
+RESOURCE_ROUTES = [(method, path) for method, path in PROTECTED_ROUTES if "{" in path]
+COLLECTION_PATHS = [
+    path for method, path in PROTECTED_ROUTES if method == "GET" and "{" not in path
+]
+
+
+def is_dispatch_path(path):
+    return path.startswith("/dispatch/")
+
+
+def get_example_body(method, path):
+    """Return the OpenAPI example, so that a refusal is never due to an invalid body."""
+    operation = OPENAPI["paths"][path][method.lower()]
+    content = operation.get("requestBody", {}).get("content", {}).get("application/json")
+    if content is None:
+        return None
+    reference = content["schema"].get("anyOf", [content["schema"]])[0]["$ref"]
+    return OPENAPI["components"]["schemas"][reference.rpartition("/")[2]]["examples"][0]
+
+
+@pytest.fixture
+async def resource_ids(dispatch, driver, load):
+    """A real id for each path parameter. A route with a new parameter fails until it is here."""
+    ticket = await dispatch.approve_ticket(await driver.submit_ticket(loadId=load["id"]))
+    return {
+        "driver_id": driver.id,
+        "load_id": load["id"],
+        "ticket_id": ticket["id"],
+        "key": ticket["photoKeys"][0],
+        "message_id": (await dispatch.send_message(driver))["id"],
+    }
+
+
+@pytest.fixture
+def call_route(resource_ids):
+    async def call(client, method, path):
+        body = get_example_body(method, path)
+        return await client.request(method, path.format(**resource_ids), json=body)
+
+    return call
+
+
+@pytest.fixture
+def get_foreign_clients(other_dispatch, other_driver):
+    async def get(path):
+        if is_dispatch_path(path):
+            return [other_dispatch]
+        return [other_driver, await other_dispatch.create_driver()]
+
+    return get
+
+
+def test_every_public_route_exists():
+    assert PUBLIC_ROUTES < ALL_ROUTES
+
+
+@pytest.mark.parametrize(("method", "path"), PROTECTED_ROUTES)
+async def test_missing_malformed_or_wrong_kind_of_credential_is_401(
+    anonymous, dispatch, driver, call_route, method, path
+):
+    malformed = Client(anonymous.http, anonymous.url, "not-a-token")
+    wrong_kind = driver if is_dispatch_path(path) else dispatch
+
+    for client in (anonymous, malformed, wrong_kind):
+        assert get_error(await call_route(client, method, path)) == (401, "invalid_token")
+
+
+@pytest.mark.parametrize(("method", "path"), RESOURCE_ROUTES)
+async def test_resource_is_404_for_everyone_but_its_owner(
+    dispatch, driver, get_foreign_clients, call_route, method, path
+):
+    for client in await get_foreign_clients(path):
+        assert get_error(await call_route(client, method, path)) == (404, "not_found")
+
+    owner = dispatch if is_dispatch_path(path) else driver
+    assert (await call_route(owner, method, path)).status_code not in (401, 404, 500)
+
+
+@pytest.mark.parametrize("path", COLLECTION_PATHS)
+async def test_collection_shows_data_only_to_its_owner(
+    dispatch, driver, get_foreign_clients, resource_ids, path
+):
+    owner = dispatch if is_dispatch_path(path) else driver
+    private_ids = list(resource_ids.values())
+    if owner is dispatch:
+        private_ids.append(str(dispatch.company.id))
+
+    async def find_private_ids(client):
+        response = await client.get(path)
+        assert response.status_code == 200
+        return [private_id for private_id in private_ids if private_id in response.text]
+
+    assert await find_private_ids(owner) != []
+    for client in await get_foreign_clients(path):
+        assert await find_private_ids(client) == []
