@@ -119,39 +119,39 @@ export function DayGroupedList({
     );
   }
 
+  const offlineNotice = !isOnline && (itemCount > 0 || !isIncomplete) && (
+    <NoticeBanner
+      isCompact
+      tone="warning"
+      icon="cloud-offline"
+      title={translate(textKeys.offline)}
+      style={styles.banner}
+    />
+  );
+
   return (
-    <>
-      {!isOnline && (itemCount > 0 || !isIncomplete) && (
-        <NoticeBanner
-          isCompact
-          tone="warning"
-          icon="cloud-offline"
-          title={translate(textKeys.offline)}
-          style={styles.banner}
-        />
-      )}
-      <SectionList
-        sections={dayGroups.map((group) => ({ ...group, key: String(group.dayStartMs) }))}
-        renderSectionHeader={renderDayHeading}
-        stickySectionHeadersEnabled={false}
-        ItemSeparatorComponent={RowSeparator}
-        ListEmptyComponent={itemCount === 0 ? renderEmptyState() : null}
-        ListFooterComponent={itemCount > 0 && isIncomplete ? renderFooter() : null}
-        refreshControl={<SyncRefreshControl />}
-        initialNumToRender={14}
-        windowSize={9}
-        onEndReached={olderPages.handleEndReached}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, { paddingBottom }]}
-        {...listProps}
-      />
-    </>
+    <SectionList
+      sections={dayGroups.map((group) => ({ ...group, key: String(group.dayStartMs) }))}
+      renderSectionHeader={renderDayHeading}
+      stickySectionHeadersEnabled={false}
+      ItemSeparatorComponent={RowSeparator}
+      ListHeaderComponent={offlineNotice || null}
+      ListEmptyComponent={itemCount === 0 ? renderEmptyState() : null}
+      ListFooterComponent={itemCount > 0 && isIncomplete ? renderFooter() : null}
+      refreshControl={<SyncRefreshControl />}
+      initialNumToRender={14}
+      windowSize={9}
+      onEndReached={olderPages.handleEndReached}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, { paddingBottom }]}
+      {...listProps}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { marginHorizontal: SPACING.lg, marginTop: SPACING.sm },
+  banner: { marginTop: SPACING.sm },
   content: { flexGrow: 1, paddingHorizontal: SPACING.lg },
   heading: { paddingTop: SPACING.lg, paddingBottom: SPACING.sm },
   separator: { height: 10 },

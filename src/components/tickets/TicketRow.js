@@ -111,7 +111,11 @@ export const TicketRow = memo(function TicketRow({
             <ThemedText variant="caption" color="onSurfaceVariant" style={styles.lineText}>
               {details}
             </ThemedText>
-            {netWeight && <ThemedText variant="captionStrong">{netWeight}</ThemedText>}
+            {netWeight && (
+              <ThemedText variant="captionStrong" style={styles.netWeight}>
+                {netWeight}
+              </ThemedText>
+            )}
           </View>
         </View>
       </View>
@@ -136,5 +140,6 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
   },
   lineText: { maxWidth: '100%' },
+  netWeight: { marginLeft: 'auto' },
   remark: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm, borderRadius: RADII.input },
 });

@@ -105,7 +105,7 @@ export const tickets = {
     edit: 'Editar',
     finishEdit: 'Terminar de editar',
     delete: 'Eliminar',
-    sendAnyway: 'Enviar igualmente',
+    sendAnyway: 'Enviar igual',
     sendAsCorrection: 'Enviar como corrección',
     discardChanges: 'Descartar cambios',
     correct: 'Corregir y reenviar',

@@ -1,9 +1,15 @@
 import { useCallback, useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { DayGroupedList } from '../../components/dayList/DayGroupedList';
-import { PressableArea, ScreenContainer, ThemedText, TitleBar } from '../../components/ui';
+import {
+  IconButton,
+  PressableArea,
+  ScreenContainer,
+  ThemedText,
+  TitleBar,
+} from '../../components/ui';
 import { groupByDay } from '../../domain/history';
 import { translate } from '../../i18n';
 import { ROUTES } from '../../navigation/routeNames';
@@ -20,6 +26,24 @@ const TEXT_KEYS = {
   olderFailed: 'messages.olderFailed',
   olderOffline: 'messages.olderOffline',
 };
+
+/** Below this width, divided by the font scale, the text does not fit beside the title. */
+const TEXT_BUTTON_MIN_WIDTH = 360;
+
+function MarkAllReadButton({ onPress }) {
+  const { width, fontScale } = useWindowDimensions();
+  const label = translate('messages.markAllRead');
+  if (width / fontScale < TEXT_BUTTON_MIN_WIDTH) {
+    return <IconButton icon="checkmark-done" label={label} onPress={onPress} />;
+  }
+  return (
+    <PressableArea onPress={onPress} style={styles.markAllButton}>
+      <ThemedText variant="captionStrong" color="primary">
+        {label}
+      </ThemedText>
+    </PressableArea>
+  );
+}
 
 export function NotificationsScreen({ navigation }) {
   const dispatch = useDispatch();
@@ -60,18 +84,10 @@ export function NotificationsScreen({ navigation }) {
     [openMessage],
   );
 
-  const markAllButton = unreadIds.length > 0 && (
-    <PressableArea onPress={() => markRead(unreadIds)} style={styles.markAllButton}>
-      <ThemedText variant="captionStrong" color="primary">
-        {translate('messages.markAllRead')}
-      </ThemedText>
-    </PressableArea>
-  );
-
   const header = (
     <TitleBar
       title={translate('messages.title')}
-      trailing={markAllButton}
+      trailing={unreadIds.length > 0 && <MarkAllReadButton onPress={() => markRead(unreadIds)} />}
       onBack={() => navigation.goBack()}
     />
   );

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { Card, MonoSpan, ThemedText } from '../../components/ui';
+import { useIsLargeText } from '../../hooks';
 import { translate } from '../../i18n';
 import { joinDetails } from '../../i18n/format';
 import { selectCompany, selectDriver } from '../../store/auth/selectors';
@@ -14,6 +15,7 @@ function getInitials(displayName) {
 
 export function DriverCard() {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const driver = useSelector(selectDriver);
   const company = useSelector(selectCompany);
   // The screen can render once more between the sign-out and its own removal.
@@ -24,11 +26,13 @@ export function DriverCard() {
 
   return (
     <Card accessible style={styles.card}>
-      <View aria-hidden style={[styles.avatar, { backgroundColor: colors.primary }]}>
-        <ThemedText variant="title" color="onPrimary" allowFontScaling={false}>
-          {getInitials(displayName)}
-        </ThemedText>
-      </View>
+      {!isLargeText && (
+        <View aria-hidden style={[styles.avatar, { backgroundColor: colors.primary }]}>
+          <ThemedText variant="title" color="onPrimary" allowFontScaling={false}>
+            {getInitials(displayName)}
+          </ThemedText>
+        </View>
+      )}
       <View style={styles.texts}>
         <ThemedText variant="subtitle">{displayName}</ThemedText>
         <ThemedText variant="caption" color="onSurfaceVariant">

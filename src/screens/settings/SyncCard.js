@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { Button, Card, IconTile, NoticeBanner, ThemedText } from '../../components/ui';
-import { useCommand, useDayStartMs } from '../../hooks';
+import { useCommand, useDayStartMs, useIsLargeText } from '../../hooks';
 import { translate } from '../../i18n';
 import { formatDateTime } from '../../i18n/format';
 import { selectQueueCounts } from '../../store/queue/selectors';
@@ -30,6 +30,7 @@ export function SyncCard({ onReviewTickets }) {
   const isOnline = useSelector(selectIsOnline);
   const lastSyncedAt = useSelector(selectLastSyncedAt);
   const todayStartMs = useDayStartMs();
+  const isLargeText = useIsLargeText();
   const [runSync, isSyncing] = useCommand(syncNow);
   const { icon, tone, title } = getQueueSummary(queueCounts);
 
@@ -45,7 +46,7 @@ export function SyncCard({ onReviewTickets }) {
   return (
     <Card style={styles.card}>
       <View accessible style={styles.summary}>
-        <IconTile icon={icon} tone={tone} />
+        {!isLargeText && <IconTile icon={icon} tone={tone} />}
         <View style={styles.texts}>
           <ThemedText variant="bodyStrong">{title}</ThemedText>
           <ThemedText variant="caption" color="onSurfaceVariant">

@@ -62,11 +62,12 @@ export function TicketDetailView({ ticketId, onBack, onShowTicket, onDeleted }) 
     />
   );
 
+  // Delete lies where its confirmation has Cancel, so that a double tap deletes nothing.
   // With large text the stacked buttons would fill the screen, so the secondary ones scroll.
   const footer = primary && (
     <BottomActionBar>
-      {!isLargeText && secondaryButtons}
       <Button {...buttonProps[primary]} />
+      {!isLargeText && secondaryButtons}
     </BottomActionBar>
   );
 

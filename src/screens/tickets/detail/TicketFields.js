@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { LabeledValue, PerforatedCard, ThemedText } from '../../../components/ui';
+import { useIsLargeText } from '../../../hooks';
 import { translate } from '../../../i18n';
 import { formatDateTime, formatTons } from '../../../i18n/format';
 import { ROUTES } from '../../../navigation/routeNames';
@@ -14,7 +15,7 @@ function Weight({ labelKey, tons, color }) {
       <ThemedText variant="caption" color="onSurfaceVariant">
         {translate(labelKey)}
       </ThemedText>
-      <View style={styles.weightValue}>
+      <View style={[styles.weightValue, !isEntered && styles.missingValue]}>
         {isEntered && (
           <ThemedText variant="title" color={color}>
             {formatTons(tons)}
@@ -36,6 +37,7 @@ function TimestampValue({ labelKey, timestamp }) {
 
 export function TicketFields({ ticket }) {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const { loadId } = ticket;
 
   const fields = (
@@ -64,7 +66,7 @@ export function TicketFields({ ticket }) {
 
   return (
     <PerforatedCard footer={fields}>
-      <View style={styles.weights}>
+      <View style={[styles.weights, !isLargeText && styles.weightRow]}>
         <Weight labelKey="tickets.detail.gross" tons={ticket.grossTons} />
         <Weight labelKey="tickets.detail.tare" tons={ticket.tareTons} />
         <Weight labelKey="tickets.detail.net" tons={ticket.netTons} color="primary" />
@@ -74,8 +76,10 @@ export function TicketFields({ ticket }) {
 }
 
 const styles = StyleSheet.create({
+  weights: { gap: SPACING.sm },
   // A weight that does not fit moves to the next line whole, so its digits never break.
-  weights: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  weightRow: { flexDirection: 'row', flexWrap: 'wrap' },
   weight: { flexGrow: 1 },
+  missingValue: { paddingTop: 6 },
   weightValue: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.xs },
 });
