@@ -9,7 +9,7 @@ FONT_PATH = (
     Path(__file__).parents[2]
     / "node_modules/@expo-google-fonts/dm-mono/500Medium/DMMono_500Medium.ttf"
 )
-PHOTO_SIZE = (1140, 1520)
+PHOTO_SIZE = (1200, 1600)
 PAPER_SIZE = (540, 800)
 TEXT_ORIGIN = (40, 48)
 BACKGROUND_COLOR = "#4B4F58"
@@ -24,9 +24,9 @@ def draw_scale_ticket(lines: list[str]) -> Image.Image:
     paper = paper.rotate(1.5, Image.Resampling.BICUBIC, expand=True)
 
     photo = Image.new("RGB", PHOTO_SIZE, BACKGROUND_COLOR)
-    photo.paste(
-        paper, ((photo.width - paper.width) // 2, (photo.height - paper.height) // 2), paper
-    )
+    # Slightly above the center, where the camera's frame guide is.
+    position = ((photo.width - paper.width) // 2, (photo.height - paper.height) * 43 // 100)
+    photo.paste(paper, position, mask=paper)
     return photo
 
 
