@@ -14,6 +14,7 @@ function resetMockCamera() {
     promptAnswer: 'granted',
     canAskAgain: false,
     mountErrorMessage: null,
+    isStartStalled: false,
     takePicture: jest.fn(async () => createImageRef({ width: 3024, height: 4032 })),
     /** The next selection as { uri, width, height }; an asset with no size cannot be decoded. */
     libraryAssets: [],
@@ -90,7 +91,8 @@ function useCameraPermissions() {
 function CameraView({ ref, onCameraReady, onMountError, ...props }) {
   const [startCamera] = useState(() => () => {
     const message = mockCamera.mountErrorMessage;
-    return message ? onMountError({ message }) : onCameraReady();
+    if (message) onMountError({ message });
+    else if (!mockCamera.isStartStalled) onCameraReady();
   });
   useEffect(() => {
     startCamera();

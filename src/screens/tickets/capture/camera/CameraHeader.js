@@ -5,6 +5,9 @@ import { translate } from '../../../../i18n';
 import { SIZES, SPACING } from '../../../../theme';
 import { getDraftTitle } from '../captureText';
 
+// Larger titles would leave a small phone no height for the frame guide.
+const MAX_FONT_SCALE = 1.3;
+
 /** Without `onToggleTorch`, the torch button is absent. */
 export function CameraHeader({ draft, isTorchOn, onToggleTorch, onClose }) {
   return (
@@ -16,13 +19,20 @@ export function CameraHeader({ draft, isTorchOn, onToggleTorch, onClose }) {
         onPress={onClose}
       />
       <View style={styles.titles}>
-        <ThemedText role="heading" variant="subtitle" color="onOverlay" style={styles.centered}>
+        <ThemedText
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          role="heading"
+          variant="subtitle"
+          color="onOverlay"
+          style={styles.centered}
+        >
           {getDraftTitle(draft)}
         </ThemedText>
         <ThemedText
           variant={draft.load ? 'mono' : 'caption'}
           color="onOverlay"
           numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={styles.centered}
         >
           {draft.load?.loadNumber ?? translate('capture.unscheduled')}

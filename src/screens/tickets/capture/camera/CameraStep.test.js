@@ -10,7 +10,7 @@ import {
 import { setWindowSize, TABLET_SIZE } from '../../../../../test/deviceSettings';
 import { createEnvironment } from '../../../../../test/environment';
 import { createImageRef, mockCamera } from '../../../../../test/mockCamera';
-import { CAPTURE_TIMEOUT_MS } from './useCamera';
+import { CAPTURE_TIMEOUT_MS, START_TIMEOUT_MS } from './useCamera';
 
 jest.mock('expo-haptics');
 
@@ -151,6 +151,15 @@ describe('preview', () => {
     await press('Try again');
 
     expect(getButton('Take photo')).toBeEnabled();
+  });
+
+  test('says so when the camera never becomes ready', async () => {
+    mockCamera.isStartStalled = true;
+    const { advanceTime } = await renderCamera();
+
+    await advanceTime(START_TIMEOUT_MS);
+
+    expect(screen.getByText('The camera did not start')).toBeVisible();
   });
 
   test.each([

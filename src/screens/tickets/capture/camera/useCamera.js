@@ -1,8 +1,9 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { reportError } from '../../../../services/reportError';
 
 export const CAPTURE_TIMEOUT_MS = 10_000;
+export const START_TIMEOUT_MS = 10_000;
 
 async function waitForPicture(picturePromise) {
   let timeoutId;
@@ -29,6 +30,13 @@ export function useCamera(isMounted) {
   const [status, setStatus] = useState('starting');
 
   if (!isMounted && status !== 'starting') setStatus('starting');
+
+  // Android waits without an error for a camera that another app holds.
+  useEffect(() => {
+    if (!isMounted || status !== 'starting') return undefined;
+    const timeoutId = setTimeout(() => setStatus('unavailable'), START_TIMEOUT_MS);
+    return () => clearTimeout(timeoutId);
+  }, [isMounted, status]);
 
   function restartCamera() {
     setStatus('starting');

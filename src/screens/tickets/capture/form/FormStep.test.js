@@ -10,7 +10,7 @@ import {
   renderTicketForm,
 } from '../../../../../test/captureFlow';
 import { setDeviceLocale, setWindowSize, TABLET_SIZE } from '../../../../../test/deviceSettings';
-import { createEnvironment } from '../../../../../test/environment';
+import { createEnvironment, HOUR_MS } from '../../../../../test/environment';
 
 jest.mock('expo-haptics');
 
@@ -90,6 +90,21 @@ describe('unscheduled ticket', () => {
     await press('Submit');
 
     expect(backend.getTickets()).toMatchObject([{ kind: 'scheduled', loadId: load.id }]);
+  });
+
+  test("lists the most recent loads first, and tomorrow's last", async () => {
+    const environment = createEnvironment();
+    for (const offsetHours of [-30, -1, 20]) {
+      environment.backend.assignLoad({
+        scheduledAt: new Date(Date.now() + offsetHours * HOUR_MS).toISOString(),
+      });
+    }
+    const { press } = await renderTicketForm(environment);
+
+    await press(/Attach to Load/);
+
+    const titles = screen.getAllByText(/^L-\d+ ·/).map((title) => title.props.children);
+    expect(titles.map((title) => title.slice(0, 6))).toEqual(['L-2042', 'L-2041', 'L-2043']);
   });
 
   test('has its site texts back after the load is detached', async () => {

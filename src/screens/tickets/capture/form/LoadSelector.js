@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import { memo, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
@@ -10,10 +11,18 @@ import { attachDraftLoad } from '../../../../store/drafts/commands';
 import { selectLoads } from '../../../../store/loads/selectors';
 import { showToast } from '../../../../store/toast/slice';
 
+/** A ticket is for a haul that has happened, so loads of later days come last. */
+function sortByRelevance(loads, nowMs) {
+  const isLaterDay = (load) => Number(dayjs(load.scheduledAt).isAfter(nowMs, 'day'));
+  const getDistanceMs = (load) => Math.abs(Date.parse(load.scheduledAt) - nowMs);
+  return [...loads].sort(
+    (left, right) =>
+      isLaterDay(left) - isLaterDay(right) || getDistanceMs(left) - getDistanceMs(right),
+  );
+}
+
 function LoadOptions({ loads, attachedLoadId, onSelect }) {
   const nowMs = useMinuteStartMs();
-  const getDistanceMs = (load) => Math.abs(Date.parse(load.scheduledAt) - nowMs);
-  const nearestLoads = [...loads].sort((left, right) => getDistanceMs(left) - getDistanceMs(right));
 
   return (
     <>
@@ -26,7 +35,7 @@ function LoadOptions({ loads, attachedLoadId, onSelect }) {
           onPress={() => onSelect(null)}
         />
       )}
-      {nearestLoads.map((load) => (
+      {sortByRelevance(loads, nowMs).map((load) => (
         <OptionRow
           key={load.id}
           icon="cube-outline"
