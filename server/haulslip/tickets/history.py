@@ -3,7 +3,7 @@
 import re
 from uuid import UUID
 
-from sqlalchemy import bindparam, or_
+from sqlalchemy import bindparam, func, or_
 from sqlmodel import col, select
 
 from haulslip.database import Executor, Query, Row
@@ -14,6 +14,9 @@ from haulslip.tickets.conditions import HAS_DRIVER, HAS_LOAD, HAS_STATUS, IS_COM
 from haulslip.tickets.models import TicketRow
 from haulslip.tickets.schemas import HistoryFilter, Ticket, TicketPage
 
+MIN_TRIGRAM_TEXT_LENGTH = 3
+
+_short_text = func.lower(bindparam("short_search_text"))
 _select_complete = select(TicketRow).where(HAS_DRIVER, IS_COMPLETE)
 
 LIST_TICKETS = PageQuery(
@@ -26,6 +29,10 @@ LIST_TICKETS = PageQuery(
         col(TicketRow.ticket_number).ilike(bindparam("search_pattern")),
         col(TicketRow.load_number).ilike(bindparam("search_pattern")),
     ),
+    short_search_text=or_(
+        func.strpos(func.lower(TicketRow.ticket_number), _short_text) > 0,
+        func.strpos(func.lower(TicketRow.load_number), _short_text) > 0,
+    ),
 )
 LIST_CHANGES = sync.build_changes_query(
     _select_complete, col(TicketRow.sync_version), col(TicketRow.id)
@@ -33,16 +40,19 @@ LIST_CHANGES = sync.build_changes_query(
 SELECT_TICKET = Query(select(TicketRow).where(HAS_DRIVER, IS_TICKET))
 
 
-def _build_search_pattern(search_text: str | None) -> str | None:
-    return search_text and "%" + re.sub(r"[\\%_]", r"\\\g<0>", search_text) + "%"
+def _build_search_parameters(search_text: str | None) -> dict[str, str | None]:
+    # ILIKE without a trigram would read the whole search index, so a short text avoids it.
+    if search_text is None or len(search_text) < MIN_TRIGRAM_TEXT_LENGTH:
+        return {"short_search_text": search_text}
+    return {"search_pattern": "%" + re.sub(r"[\\%_]", r"\\\g<0>", search_text) + "%"}
 
 
 async def list_tickets(
     executor: Executor, state: sync.SyncState, filters: HistoryFilter
 ) -> TicketPage:
-    search_pattern = _build_search_pattern(filters.search_text)
+    search = _build_search_parameters(filters.search_text)
     page = await sync.fetch_sync_page(
-        executor, state, filters, LIST_TICKETS, LIST_CHANGES, search_pattern=search_pattern
+        executor, state, filters, LIST_TICKETS, LIST_CHANGES, **search
     )
     return TicketPage(
         items=[Ticket.from_row(row) for row in page.rows],
