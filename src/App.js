@@ -55,7 +55,7 @@ export function App({ store, adapters, api }) {
   const services = useMemo(() => ({ adapters, api }), [adapters, api]);
   return (
     <CrashBoundary>
-      <GestureHandlerRootView style={styles.root}>
+      <GestureHandlerRootView role="main" style={styles.root}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <Provider store={store}>
             <ServicesContext value={services}>

@@ -5,4 +5,5 @@ export { useIsLargeText } from './useIsLargeText';
 export { useIsWideLayout } from './useIsWideLayout';
 export { useServices } from './useServices';
 export { useTabBarClearance } from './useTabBarClearance';
+export { useTitleTopPadding } from './useTitleTopPadding';
 export { useToastClearance } from './useToastClearance';

@@ -10,6 +10,8 @@ import { selectQueueCounts } from '../store/queue/selectors';
 import { RADII, SIZES, SPACING, useColors } from '../theme';
 import { ROUTES } from './routeNames';
 
+const BAR_MARGIN = 14;
+
 const TABS = {
   [ROUTES.LOADS]: { icon: 'cube', labelKey: 'common.tabs.loads' },
   [ROUTES.NEW_TICKET]: { icon: 'camera', labelKey: 'common.tabs.newTicket' },
@@ -66,10 +68,13 @@ function HistoryTabButton(props) {
   return <TabButton unsentCount={totalCount} needsAction={needsActionCount > 0} {...props} />;
 }
 
-/** Floats over the screen. On a tablet it keeps to the list pane, at the same position on every tab. */
+/**
+ * Floats over the screen.
+ * On a tablet it keeps to the list pane, or to the centered column of Settings.
+ */
 export function MainTabBar({ state, navigation, insets }) {
   const colors = useColors();
-  const width = useListPaneWidth();
+  const listPaneWidth = useListPaneWidth();
   const setTabBarHeight = useContext(BottomTabBarHeightCallbackContext);
   const handleToastClearanceLayout = useToastClearance();
 
@@ -85,7 +90,9 @@ export function MainTabBar({ state, navigation, insets }) {
     }
   }
 
-  const barColors = {
+  const hasListPane = state.routes[state.index].name !== ROUTES.SETTINGS;
+  const barStyle = {
+    width: listPaneWidth - 2 * BAR_MARGIN,
     backgroundColor: colors.surface,
     borderColor: colors.outlineVariant,
     boxShadow: `0 6px 24px ${colors.shadow}`,
@@ -93,9 +100,16 @@ export function MainTabBar({ state, navigation, insets }) {
   return (
     <View
       onLayout={handleLayout}
-      style={[styles.anchor, { width, paddingBottom: Math.max(insets.bottom, SPACING.lg) }]}
+      style={[
+        styles.anchor,
+        {
+          width: hasListPane ? listPaneWidth : '100%',
+          paddingBottom: Math.max(insets.bottom, SPACING.lg),
+        },
+      ]}
     >
-      <View role="tablist" style={[styles.bar, barColors]}>
+      <View style={[styles.backdrop, { backgroundColor: colors.background }]} />
+      <View role="tablist" style={[styles.bar, barStyle]}>
         {state.routes.map((route, routeIndex) => {
           const Tab = route.name === ROUTES.HISTORY ? HistoryTabButton : TabButton;
           return (
@@ -113,8 +127,16 @@ export function MainTabBar({ state, navigation, insets }) {
 }
 
 const styles = StyleSheet.create({
-  anchor: { position: 'absolute', bottom: 0, paddingHorizontal: 14, pointerEvents: 'box-none' },
-  bar: { flexDirection: 'row', paddingHorizontal: SPACING.xs, borderWidth: 1, borderRadius: 24 },
+  anchor: { position: 'absolute', bottom: 0, pointerEvents: 'box-none' },
+  // Hides the list where it would show again below the bar.
+  backdrop: { position: 'absolute', top: '40%', right: 0, bottom: 0, left: 0 },
+  bar: {
+    alignSelf: 'center',
+    flexDirection: 'row',
+    paddingHorizontal: SPACING.xs,
+    borderWidth: 1,
+    borderRadius: 24,
+  },
   // Widths grow from each label's own, so a long label fits a 320-point screen.
   tab: {
     flexGrow: 1,

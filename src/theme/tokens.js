@@ -6,7 +6,7 @@ const OVERLAY_COLORS = {
   overlayControl: '#3A3D44',
   overlayAccent: '#2F58EE',
   overlayScrim: 'rgba(0, 0, 0, 0.72)',
-  overlayMask: 'rgba(14, 17, 22, 0.6)',
+  overlayMask: 'rgba(14, 17, 22, 0.78)',
   photoBackground: '#4A4F57',
 };
 

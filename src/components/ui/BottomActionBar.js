@@ -18,7 +18,7 @@ export function BottomActionBar({ isNarrow = false, style, children }) {
     backgroundColor: colors.surface,
     borderColor: colors.outlineVariant,
     paddingHorizontal: columnMargin + SPACING.lg,
-    paddingBottom: insets.bottom + SPACING.md,
+    paddingBottom: Math.max(insets.bottom, SPACING.md),
   };
   return (
     <View onLayout={handleLayout} style={[styles.bar, barStyle, style]}>

@@ -58,6 +58,7 @@ export function LabeledInput({
           style={[
             styles.input,
             isMono && styles.monoInput,
+            Boolean(suffix) && styles.suffixedInput,
             inputProps.multiline && styles.multilineInput,
             { color: colors.onSurface },
           ]}
@@ -110,6 +111,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   monoInput: { fontFamily: FONT_FAMILIES.mono, fontSize: 20 },
+  suffixedInput: { paddingRight: SPACING.xs },
   multilineInput: { minHeight: 96, paddingVertical: SPACING.md, textAlignVertical: 'top' },
   suffix: { paddingRight: SPACING.md },
 });

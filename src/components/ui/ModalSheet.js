@@ -66,7 +66,7 @@ export function ModalSheet({
           onClose={onClose}
         >
           <BottomSheetScrollView onAccessibilityEscape={onClose}>
-            <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}>
+            <View style={[styles.content, { paddingBottom: Math.max(insets.bottom, SPACING.lg) }]}>
               <ThemedText role="heading" variant="title">
                 {title}
               </ThemedText>

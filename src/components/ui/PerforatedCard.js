@@ -21,17 +21,19 @@ export function PerforatedCard({ footer, children, ...cardProps }) {
           <View aria-hidden style={styles.perforation}>
             <View style={[styles.notch, notchColors]} />
             {/* iOS draws no dashed border on a single side of a View. */}
-            <Svg height={2} style={styles.line}>
-              <Line
-                x1={0}
-                y1={1}
-                x2="100%"
-                y2={1}
-                stroke={colors.outlineVariant}
-                strokeWidth={2}
-                strokeDasharray="6 4"
-              />
-            </Svg>
+            <View style={styles.line}>
+              <Svg width="100%" height={2}>
+                <Line
+                  x1={0}
+                  y1={1}
+                  x2="100%"
+                  y2={1}
+                  stroke={colors.outlineVariant}
+                  strokeWidth={2}
+                  strokeDasharray="6 4"
+                />
+              </Svg>
+            </View>
             <View style={[styles.notch, styles.rightNotch, notchColors]} />
           </View>
           <View style={styles.footer}>{footer}</View>

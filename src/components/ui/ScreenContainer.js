@@ -29,7 +29,7 @@ export function ScreenContainer({
       // Android draws edge to edge and does not resize the window, so it needs padding too.
       behavior="padding"
       // The keyboard covers the safe area that the footer already pads.
-      keyboardVerticalOffset={footer ? -insets.bottom : 0}
+      keyboardVerticalOffset={footer ? -Math.max(0, insets.bottom - SPACING.md) : 0}
       style={[
         styles.fill,
         {

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useTitleTopPadding } from '../../hooks';
 import { translate } from '../../i18n';
 import { SIZES, SPACING } from '../../theme';
 import { IconButton } from './IconButton';
@@ -8,9 +8,9 @@ import { MonoSpan, ThemedText } from './ThemedText';
 
 /** Includes the top safe area. Without `onBack` or `onClose`, the title is large. */
 export function TitleBar({ title, titleNumber, subtitle, onBack, onClose, trailing }) {
-  const insets = useSafeAreaInsets();
+  const paddingTop = useTitleTopPadding();
   return (
-    <View style={[styles.bar, { paddingTop: insets.top + SPACING.md }]}>
+    <View style={[styles.bar, { paddingTop }]}>
       {onBack && (
         <IconButton icon="chevron-back" label={translate('common.back')} onPress={onBack} />
       )}

@@ -11,7 +11,7 @@ export const loads = {
       other: 'Notificaciones, %{count} sin leer',
     },
     emptyTitle: 'No hay cargas asignadas.',
-    emptyMessage: 'Las cargas nuevas de despacho aparecen aquí.',
+    emptyMessage: 'Aquí verá las cargas nuevas de despacho.',
     failedTitle: 'No se pudieron obtener sus cargas',
     failedMessage: 'Revise su señal. Aún puede capturar tickets.',
     noTicketYet: 'Aún sin ticket',

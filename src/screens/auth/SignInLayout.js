@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppLogo } from '../../components/AppLogo';
@@ -8,11 +8,15 @@ import { useIsWideLayout } from '../../hooks';
 import { translate } from '../../i18n';
 import { RADII, SPACING, useColors } from '../../theme';
 
+/** Below this height the logo sits beside the name, so that the Sign In button stays in view. */
+const STACKED_BRAND_MIN_HEIGHT = 780;
+
 /** The brand above the form on a phone, and beside it on a tablet. */
 export function SignInLayout({ children }) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
+  const isShort = useWindowDimensions().height < STACKED_BRAND_MIN_HEIGHT && !isWide;
 
   return (
     <>
@@ -24,11 +28,13 @@ export function SignInLayout({ children }) {
           { backgroundColor: colors.header, paddingTop: insets.top },
         ]}
       >
-        <View style={[styles.brand, isWide && styles.wideBrand]}>
-          <AppLogo size={isWide ? 88 : 64} />
-          <ThemedText role="heading" variant="display" color="onHeader" style={styles.appName}>
-            {translate('common.appName')}
-          </ThemedText>
+        <View style={[styles.brand, isShort && styles.shortBrand, isWide && styles.wideBrand]}>
+          <View style={isShort ? styles.logoRow : styles.logoColumn}>
+            <AppLogo size={isShort ? 48 : 64} />
+            <ThemedText role="heading" variant="display" color="onHeader">
+              {translate('common.appName')}
+            </ThemedText>
+          </View>
           <ThemedText color="onHeaderVariant" style={styles.tagline}>
             {translate('auth.signIn.tagline')}
           </ThemedText>
@@ -53,7 +59,14 @@ const styles = StyleSheet.create({
   widePage: { flexDirection: 'row' },
   brand: { flexGrow: 1, justifyContent: 'flex-end', padding: SPACING.xl, paddingBottom: 36 },
   wideBrand: { flexBasis: 0, justifyContent: 'center', paddingHorizontal: 56 },
-  appName: { marginTop: SPACING.lg },
+  shortBrand: { paddingTop: SPACING.lg, paddingBottom: 20 },
+  logoColumn: { gap: SPACING.lg },
+  logoRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    marginBottom: SPACING.xs,
+  },
   tagline: { marginTop: SPACING.xs, fontSize: 17 },
   panel: {
     paddingHorizontal: 20,
@@ -66,8 +79,8 @@ const styles = StyleSheet.create({
     flexBasis: 0,
     justifyContent: 'center',
     paddingHorizontal: SPACING.xxl,
-    borderTopRightRadius: 0,
-    borderBottomLeftRadius: RADII.sheet,
+    margin: SPACING.xl,
+    borderRadius: RADII.sheet,
   },
   form: { width: '100%', maxWidth: 440, alignSelf: 'center', gap: 14 },
 });

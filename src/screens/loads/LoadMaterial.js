@@ -21,8 +21,12 @@ export function LoadMaterial({ load }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
-  // The quantity wraps below when less than this basis would be left for the material.
-  material: { flexGrow: 1, flexBasis: '55%' },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+  },
+  material: { maxWidth: '100%' },
   unit: { letterSpacing: 0, lineHeight: 27 },
 });

@@ -18,31 +18,28 @@ export function DispatchNotesCard({ load }) {
 
   return (
     <Card style={styles.card}>
-      <GroupHeading title={translate('loads.detail.fromDispatch')} />
-      <View style={styles.row}>
-        <View style={styles.texts}>
-          {Boolean(dispatchNote) && <ThemedText selectable>{dispatchNote}</ThemedText>}
-          {Boolean(contactText) && (
-            <ThemedText selectable variant="caption" color="onSurfaceVariant">
-              {contactText}
-            </ThemedText>
-          )}
-        </View>
-        {phoneUrl && (
-          <IconButton
-            variant="tonal"
-            icon="call"
-            label={translate('loads.detail.call', { phone: contactPhone })}
-            onPress={() => openDialer(phoneUrl)}
-          />
+      <View style={styles.texts}>
+        <GroupHeading title={translate('loads.detail.fromDispatch')} />
+        {Boolean(dispatchNote) && <ThemedText selectable>{dispatchNote}</ThemedText>}
+        {Boolean(contactText) && (
+          <ThemedText selectable variant="caption" color="onSurfaceVariant">
+            {contactText}
+          </ThemedText>
         )}
       </View>
+      {phoneUrl && (
+        <IconButton
+          variant="tonal"
+          icon="call"
+          label={translate('loads.detail.call', { phone: contactPhone })}
+          onPress={() => openDialer(phoneUrl)}
+        />
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 6 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  texts: { flex: 1, gap: 2 },
+  card: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.md },
+  texts: { flex: 1, gap: SPACING.xs },
 });

@@ -18,14 +18,15 @@ import { NavigateSheet } from './NavigateSheet';
 
 // Mark Delivered replaces Mark Loaded under the finger, so a double tap would do both.
 const DOUBLE_TAP_INTERVAL_MS = 700;
-const SINGLE_ROW_MIN_WIDTH = 660;
+const SINGLE_ROW_MIN_WIDTH = 700;
+const ICON_MIN_WIDTH = 360;
 
 const STATUS_ACTIONS = {
   loaded: { icon: 'cube', labelKey: 'loads.detail.markLoaded' },
   delivered: { icon: 'flag', labelKey: 'loads.detail.markDelivered' },
 };
 
-function StatusButton({ loadId, status }) {
+function StatusButton({ loadId, status, hasIcon }) {
   const dispatch = useDispatch();
   const [isDebouncing, setIsDebouncing] = useState(false);
   const { icon, labelKey } = STATUS_ACTIONS[status];
@@ -47,7 +48,7 @@ function StatusButton({ loadId, status }) {
   return (
     <Button
       variant="tonal"
-      icon={icon}
+      icon={hasIcon && icon}
       label={translate(labelKey)}
       disabled={isDebouncing}
       onPress={handlePress}
@@ -62,6 +63,7 @@ export function LoadActions({ load, isRemoved, isFullScreen, routeEstimate }) {
   const { width } = useWindowDimensions();
   const listPaneWidth = useListPaneWidth();
   const isSingleRow = !isFullScreen && width - listPaneWidth >= SINGLE_ROW_MIN_WIDTH;
+  const hasIcons = width >= ICON_MIN_WIDTH;
   const nextStatus = !isRemoved && getNextLoadStatus(load.status);
 
   const captureButton = !isRemoved && (
@@ -74,14 +76,14 @@ export function LoadActions({ load, isRemoved, isFullScreen, routeEstimate }) {
 
   return (
     <BottomActionBar isNarrow={isFullScreen}>
-      <ButtonRow>
+      <ButtonRow isProportional={!isSingleRow}>
         <Button
           variant="tonal"
-          icon="navigate"
+          icon={hasIcons && 'navigate'}
           label={translate('loads.navigate.title')}
           onPress={() => setIsSheetOpen(true)}
         />
-        {nextStatus && <StatusButton loadId={load.id} status={nextStatus} />}
+        {nextStatus && <StatusButton loadId={load.id} status={nextStatus} hasIcon={hasIcons} />}
         {isSingleRow && captureButton}
       </ButtonRow>
       {!isSingleRow && captureButton}

@@ -24,7 +24,9 @@ export function LoadSteps({ load }) {
             <View style={styles.texts}>
               <ThemedText {...textProps}>{translateStatus(status)}</ThemedText>
               {isReached && Boolean(timestamps[status]) && (
-                <ThemedText {...textProps}>{formatTime(timestamps[status])}</ThemedText>
+                <ThemedText variant="caption" color="onSurfaceVariant">
+                  {formatTime(timestamps[status])}
+                </ThemedText>
               )}
             </View>
           </View>
@@ -39,5 +41,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   step: { gap: 6 },
   column: { flex: 1 },
-  texts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 4 },
+  texts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
 });

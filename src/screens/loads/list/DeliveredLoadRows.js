@@ -1,10 +1,11 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Card, OptionRow, StatusIndicator, ThemedText, TonalLabel } from '../../../components/ui';
+import { Card, OptionRow, ThemedText, TonalLabel } from '../../../components/ui';
 import { translate } from '../../../i18n';
 import { formatQuantity, formatShortDateTime, joinDetails } from '../../../i18n/format';
 import { SPACING } from '../../../theme';
+import { LoadIdentityRow } from './LoadIdentityRow';
 
 export const DeliveredLoadRow = memo(function DeliveredLoadRow({
   load,
@@ -15,20 +16,15 @@ export const DeliveredLoadRow = memo(function DeliveredLoadRow({
 }) {
   return (
     <Card isHighlighted={isHighlighted} onPress={() => onPress(load.id)} style={styles.card}>
-      <View style={styles.topRow}>
-        <ThemedText variant="mono" style={styles.loadNumber}>
-          {load.loadNumber}
-        </ThemedText>
-        <StatusIndicator status={load.status} />
-      </View>
+      <LoadIdentityRow
+        load={load}
+        timeText={formatShortDateTime(load.deliveredAt ?? load.scheduledAt, dayStartMs)}
+      />
       <ThemedText variant="bodyStrong">
         {joinDetails(load.material, formatQuantity(load.quantity, load.unit))}
       </ThemedText>
       <ThemedText variant="caption" color="onSurfaceVariant">
-        {joinDetails(
-          load.delivery.name,
-          formatShortDateTime(load.deliveredAt ?? load.scheduledAt, dayStartMs),
-        )}
+        {load.delivery.name}
       </ThemedText>
       {isTicketMissing && (
         <TonalLabel
@@ -64,14 +60,6 @@ export function DeliveredSummaryRow({ loadCount, missingTicketCount, isExpanded,
 
 const styles = StyleSheet.create({
   card: { gap: 2, paddingVertical: SPACING.md },
-  topRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-  },
-  loadNumber: { flexShrink: 1 },
   ticketWarning: { alignSelf: 'flex-start', marginTop: SPACING.sm },
   summaryCard: { paddingVertical: 0 },
 });

@@ -5,7 +5,6 @@ import {
   Icon,
   MonoSpan,
   PerforatedCard,
-  StatusIndicator,
   ThemedText,
   translateStatus,
 } from '../../../components/ui';
@@ -14,6 +13,7 @@ import { formatQuantity, formatShortDateTime } from '../../../i18n/format';
 import { SPACING } from '../../../theme';
 import { LoadMaterial } from '../LoadMaterial';
 import { getSiteDescription, LoadSites } from '../LoadSites';
+import { LoadIdentityRow } from './LoadIdentityRow';
 
 function LoadCardFooter({ load, truckNumber }) {
   return (
@@ -73,17 +73,7 @@ export const LoadCard = memo(function LoadCard({
       onPress={() => onPress(load.id)}
       footer={<LoadCardFooter load={load} truckNumber={truckNumber} />}
     >
-      <View style={styles.topRow}>
-        <View style={styles.identity}>
-          <ThemedText variant="mono" style={styles.shrinkable}>
-            {load.loadNumber}
-          </ThemedText>
-          <ThemedText variant="caption" color="onSurfaceVariant">
-            {scheduledText}
-          </ThemedText>
-        </View>
-        <StatusIndicator status={load.status} />
-      </View>
+      <LoadIdentityRow load={load} timeText={scheduledText} style={styles.identityRow} />
       <LoadMaterial load={load} />
       <LoadSites load={load} />
     </PerforatedCard>
@@ -91,21 +81,7 @@ export const LoadCard = memo(function LoadCard({
 });
 
 const styles = StyleSheet.create({
-  topRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    marginBottom: -SPACING.xs,
-  },
-  identity: {
-    flexGrow: 1,
-    flexBasis: '45%',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    columnGap: SPACING.sm,
-  },
+  identityRow: { marginBottom: -SPACING.xs },
   spreadRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

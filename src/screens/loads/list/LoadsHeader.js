@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 
 import { IconButton, ThemedText } from '../../../components/ui';
-import { useDayStartMs } from '../../../hooks';
+import { useDayStartMs, useTitleTopPadding } from '../../../hooks';
 import { translate } from '../../../i18n';
 import { formatNumber, formatTons, formatWeekdayDate, joinDetails } from '../../../i18n/format';
 import { ROUTES } from '../../../navigation/routeNames';
@@ -45,18 +44,13 @@ function NotificationsButton() {
 
 export function LoadsHeader({ totals }) {
   const colors = useColors();
-  const insets = useSafeAreaInsets();
+  const paddingTop = useTitleTopPadding();
   const dayStartMs = useDayStartMs();
   const truckNumber = useSelector(selectDriver)?.truckNumber;
   const { deliveredCount, loadCount, netTons, ticketCount } = totals;
 
   return (
-    <View
-      style={[
-        styles.header,
-        { backgroundColor: colors.header, paddingTop: insets.top + SPACING.md },
-      ]}
-    >
+    <View style={[styles.header, { backgroundColor: colors.header, paddingTop }]}>
       <View style={styles.titleRow}>
         <View style={styles.titles}>
           <ThemedText role="heading" variant="headline" color="onHeader">
@@ -73,10 +67,12 @@ export function LoadsHeader({ totals }) {
       </View>
       {loadCount + ticketCount > 0 && (
         <View style={styles.totals}>
-          <TotalFigure
-            value={translate('loads.totals.deliveredOfAll', { deliveredCount, loadCount })}
-            label={translate('loads.totals.delivered')}
-          />
+          {loadCount > 0 && (
+            <TotalFigure
+              value={translate('loads.totals.deliveredOfAll', { deliveredCount, loadCount })}
+              label={translate('loads.totals.delivered')}
+            />
+          )}
           <TotalFigure value={formatTons(netTons)} label={translate('loads.totals.tons')} />
           <TotalFigure
             value={formatNumber(ticketCount)}

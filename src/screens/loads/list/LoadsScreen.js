@@ -1,9 +1,8 @@
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { StatusBarBackdrop } from '../../../components/StatusBarBackdrop';
 import { ListPlaceholder, SplitView } from '../../../components/ui';
-import { findCurrentLoad } from '../../../domain/loadGroups';
 import { useIsLargeText, useIsWideLayout } from '../../../hooks';
 import { translate } from '../../../i18n';
 import { ROUTES } from '../../../navigation/routeNames';
@@ -12,23 +11,19 @@ import { LoadList } from './LoadList';
 import { LoadsHeader } from './LoadsHeader';
 import { LoadsNotices } from './LoadsNotices';
 import { useLoadGroups } from './useLoadGroups';
+import { useLoadSelection } from './useLoadSelection';
 
 export function LoadsScreen({ navigation }) {
   const isWide = useIsWideLayout();
   // With large text the header scrolls with the list, or it would leave no room for a card.
   const isHeaderScrollable = useIsLargeText();
   const { groups, loadIdsWithoutTicket, totals } = useLoadGroups();
-  const [selectedLoadId, setSelectedLoadId] = useState(null);
-
-  // The first selection is stored, so the pane does not switch when its load changes status.
-  if (isWide && !selectedLoadId && groups.length > 0) {
-    setSelectedLoadId(findCurrentLoad(groups).id);
-  }
+  const [selectedLoadId, setSelectedLoadId] = useLoadSelection(groups);
 
   const openLoad = useCallback(
     (loadId) =>
       isWide ? setSelectedLoadId(loadId) : navigation.navigate(ROUTES.LOAD_DETAIL, { loadId }),
-    [isWide, navigation],
+    [isWide, navigation, setSelectedLoadId],
   );
 
   const header = <LoadsHeader totals={totals} />;

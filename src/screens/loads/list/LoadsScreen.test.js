@@ -251,6 +251,29 @@ describe('on a tablet', () => {
     expect(getLoadButton('L-2042')).toBeVisible();
   });
 
+  test('keeps a cancelled load in the pane, with its banner', async () => {
+    const { backend, perform } = await renderTabletLoads();
+    const [, loadId] = backend.database.loads.keys();
+
+    await perform(() => backend.cancelLoad(loadId), SECOND_MS);
+
+    expect(screen.getByText('Cancelled by dispatch')).toBeVisible();
+  });
+
+  test("replaces yesterday's delivered load in the pane with the next one", async () => {
+    setWindowSize(TABLET_SIZE);
+    const { backend, perform, setActive } = await renderLoads((backend) =>
+      backend.addTicket({ loadId: addDeliveredLoad(backend).id }),
+    );
+    await perform(() => backend.assignLoad({ scheduledAt: getTimeFromNow(DAY_MS) }), SECOND_MS);
+    await setActive(false);
+
+    jest.setSystemTime(Date.now() + DAY_MS);
+    await setActive(true);
+
+    expect(screen.getByRole('heading', { name: 'Load L-2042' })).toBeVisible();
+  });
+
   test('keeps a load in the pane after it is marked delivered', async () => {
     const { user, advanceTime } = await renderTabletLoads();
 
