@@ -19,3 +19,6 @@ jest.mock('expo-localization', () => {
 });
 
 jest.mock('../src/services/reportError');
+
+// The test renderer creates no native views, and the sheet warns about a scroll view without one.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
