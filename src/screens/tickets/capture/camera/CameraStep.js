@@ -7,6 +7,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { LightStatusBar, playImpactHaptic } from '../../../../components/ui';
 import { MAX_PHOTO_COUNT } from '../../../../domain/limits';
+import { useTitleTopPadding } from '../../../../hooks';
 import { updateDraftValues } from '../../../../store/drafts/commands';
 import { selectIsDigitalAllowed } from '../../../../store/drafts/selectors';
 import { SPACING, useColors } from '../../../../theme';
@@ -25,6 +26,7 @@ export function CameraStep({ draft, onNext, onClose }) {
   const dispatch = useDispatch();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const titleTopPadding = useTitleTopPadding();
   const { width, height } = useWindowDimensions();
   const isDigitalAllowed = useSelector((state) => selectIsDigitalAllowed(state, ticketId));
   const isAppActive = useIsAppActive();
@@ -76,7 +78,7 @@ export function CameraStep({ draft, onNext, onClose }) {
           styles.fill,
           isLandscape && styles.row,
           {
-            paddingTop: insets.top + SPACING.md,
+            paddingTop: titleTopPadding,
             paddingLeft: insets.left,
             paddingRight: insets.right,
             paddingBottom: isLandscape ? insets.bottom + SPACING.lg : 0,
