@@ -92,8 +92,8 @@ async function runSequence(sequence) {
   const simulation = createSimulation();
   const { steps, device } = simulation;
   await simulation.launch();
-  for (const { name, ...parameters } of sequence) {
-    await steps[name](parameters);
+  for (const step of sequence) {
+    await simulation.runStep(step);
     expectOnlyOwnTickets(simulation);
   }
 

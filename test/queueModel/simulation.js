@@ -160,14 +160,6 @@ export function createSimulation() {
     setNetwork: ({ isOnline, isNetInfoWrong = false }) =>
       environment.setOnline(isOnline, { isReportedOnline: isOnline !== isNetInfoWrong }),
 
-    injectApiFault: (fault) => backend.injectFault(fault),
-
-    injectStorageFault({ skippedCallCount, ...fault }) {
-      let callCount = 0;
-      const matches = () => (callCount += 1) > skippedCallCount;
-      device.injectFault({ ...fault, matches, delayMs: STORAGE_DELAY_MS });
-    },
-
     clearFaults() {
       backend.clearFaults();
       device.clearFaults();
@@ -202,5 +194,17 @@ export function createSimulation() {
     wait: ({ durationMs }) => advanceTime(durationMs),
   };
 
-  return { ...environment, model, drivers, steps, openApp, readLocalPhotos };
+  function runStep({ name, apiFault, storageFault, ...parameters }) {
+    if (apiFault) {
+      backend.injectFault(apiFault);
+    }
+    if (storageFault) {
+      const hasKey = /^keyValueStorage\.(set|remove)Item$/.test(storageFault.operation);
+      const matches = (key) => !hasKey || key.includes(storageFault.keyText);
+      device.injectFault({ ...storageFault, matches, delayMs: STORAGE_DELAY_MS });
+    }
+    return steps[name](parameters);
+  }
+
+  return { ...environment, model, steps, runStep, openApp, readLocalPhotos };
 }
