@@ -1,9 +1,28 @@
 import asyncio
 
+from haulslip.database import begin_transaction
 from tests.support.clients import read_json
 from tests.support.factories import create_number
+from tests.support.waiting import wait_for_blocked_queries
 
 ROUND_COUNT = 8
+LOCK_DRIVER = "SELECT id FROM drivers WHERE id = $1 FOR NO KEY UPDATE SKIP LOCKED"
+
+
+async def test_load_edit_locks_every_past_driver_in_id_order(dispatch, pool):
+    drivers = [await dispatch.create_driver() for _ in range(3)]
+    lowest, middle, highest = sorted(drivers, key=lambda driver: driver.id)
+    load = await dispatch.create_load(lowest)
+    await dispatch.update_load(load, driverId=highest.id)
+
+    async with begin_transaction(pool) as connection:
+        await connection.execute(LOCK_DRIVER, lowest.id)
+        edit = asyncio.create_task(dispatch.update_load(load, driverId=middle.id))
+        await wait_for_blocked_queries(pool)
+        free_ids = [await connection.fetchval(LOCK_DRIVER, item.id) for item in (middle, highest)]
+    await edit
+
+    assert list(map(str, free_ids)) == [middle.id, highest.id]
 
 
 async def test_writers_that_share_drivers_and_loads_do_not_deadlock(
