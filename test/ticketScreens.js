@@ -32,3 +32,10 @@ export function getListedTicketNumbers() {
     .queryAllByLabelText(/^Ticket \S+, /)
     .map((row) => row.props.accessibilityLabel.match(/^Ticket (\S+),/)[1]);
 }
+
+export async function searchHistory({ user, press, advanceTime }, text) {
+  await press('button', 'Search tickets');
+  await user.type(screen.getByLabelText('Ticket or load number'), text);
+  await advanceTime(300);
+  await advanceTime();
+}

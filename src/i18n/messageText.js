@@ -1,9 +1,10 @@
 import { translateErrorCode } from './errorText';
-import { formatDateTime, formatQuantity, joinDetails } from './format';
+import { formatQuantity, formatTime, formatWeekdayDate, joinDetails } from './format';
 import { translate } from './index';
 
+/** The date is absolute: "Tomorrow" would be wrong in a notification read the next morning. */
 function formatLoadSummary({ material, quantity, unit, scheduledAt }) {
-  const schedule = translate('messages.automatic.schedule', { time: formatDateTime(scheduledAt) });
+  const schedule = `${formatWeekdayDate(scheduledAt)}, ${formatTime(scheduledAt)}`;
   return `${joinDetails(material, formatQuantity(quantity, unit))}\n${schedule}`;
 }
 

@@ -10,16 +10,14 @@ const LOAD_PARAMS = {
   scheduledAt: new Date(2027, 0, 11, 10, 15).toISOString(),
 };
 
-beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 11, 7, 0) }));
-
 test.each(['written', 'kind_of_a_later_release'])('keeps the server text of kind %s', (kind) => {
   expect(getMessageText({ ...SERVER_TEXT, kind, params: {} })).toEqual(SERVER_TEXT);
 });
 
-test('summarizes an assigned load in the device time zone', () => {
+test('summarizes an assigned load with an absolute date in the device time zone', () => {
   expect(getMessageText({ ...SERVER_TEXT, kind: 'load_assigned', params: LOAD_PARAMS })).toEqual({
     title: 'New load L-2042',
-    body: expect.stringMatching(/^Concrete sand · 14 yd³\nScheduled: Today, 10:15\sAM$/),
+    body: expect.stringMatching(/^Concrete sand · 14 yd³\nMonday, Jan 11, 10:15\sAM$/),
   });
 });
 

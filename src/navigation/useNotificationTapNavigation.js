@@ -4,6 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { clearNotificationTap } from '../store/messages/commands';
 import { selectNotificationTap } from '../store/messages/selectors';
+import { getLinkedRoute } from './getLinkedRoute';
 import { ROUTES } from './routeNames';
 
 /** Opens the target of a tapped notification once, including the tap that launched the app. */
@@ -17,12 +18,7 @@ export function useNotificationTapNavigation() {
       return;
     }
     dispatch(clearNotificationTap());
-    if (tap.ticketId) {
-      navigation.navigate(ROUTES.TICKET_DETAIL, { ticketId: tap.ticketId });
-    } else if (tap.loadId) {
-      navigation.navigate(ROUTES.LOAD_DETAIL, { loadId: tap.loadId });
-    } else {
-      navigation.navigate(ROUTES.NOTIFICATIONS);
-    }
+    const { name, params } = getLinkedRoute(tap) ?? { name: ROUTES.NOTIFICATIONS };
+    navigation.navigate(name, params);
   }, [dispatch, navigation, tap]);
 }

@@ -13,7 +13,6 @@ export const messages = {
   automatic: {
     loadAssigned: 'New load %{loadNumber}',
     loadChanged: 'Load %{loadNumber} changed',
-    schedule: 'Scheduled: %{time}',
     loadReassigned: 'Load %{loadNumber} reassigned',
     loadCancelled: 'Load %{loadNumber} cancelled',
     ticketRejected: 'Ticket %{ticketNumber} rejected',

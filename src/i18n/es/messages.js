@@ -13,7 +13,6 @@ export const messages = {
   automatic: {
     loadAssigned: 'Nueva carga %{loadNumber}',
     loadChanged: 'Carga %{loadNumber} modificada',
-    schedule: 'Programada: %{time}',
     loadReassigned: 'Carga %{loadNumber} reasignada',
     loadCancelled: 'Carga %{loadNumber} cancelada',
     ticketRejected: 'Ticket %{ticketNumber} rechazado',

@@ -12,7 +12,7 @@ import {
 } from '../../components/ui';
 import { groupByDay } from '../../domain/history';
 import { translate } from '../../i18n';
-import { ROUTES } from '../../navigation/routeNames';
+import { getLinkedRoute } from '../../navigation/getLinkedRoute';
 import { fetchOlderMessages, markMessagesRead } from '../../store/messages/commands';
 import { selectHasOlderMessages, selectMessages } from '../../store/messages/selectors';
 import { selectSyncStatus } from '../../store/sync/selectors';
@@ -66,14 +66,13 @@ export function NotificationsScreen({ navigation }) {
   );
 
   const openMessage = useCallback(
-    ({ id, read, ticketId, loadId }) => {
-      if (!read) {
-        markRead([id]);
+    (message) => {
+      if (!message.read) {
+        markRead([message.id]);
       }
-      if (ticketId) {
-        navigation.navigate(ROUTES.TICKET_DETAIL, { ticketId });
-      } else if (loadId) {
-        navigation.navigate(ROUTES.LOAD_DETAIL, { loadId });
+      const route = getLinkedRoute(message);
+      if (route) {
+        navigation.navigate(route.name, route.params);
       }
     },
     [markRead, navigation],

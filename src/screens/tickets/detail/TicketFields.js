@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { LabeledValue, PerforatedCard, ThemedText } from '../../../components/ui';
-import { useIsLargeText } from '../../../hooks';
+import { useDayStartMs, useIsLargeText } from '../../../hooks';
 import { translate } from '../../../i18n';
 import { formatDateTime, formatTons } from '../../../i18n/format';
 import { ROUTES } from '../../../navigation/routeNames';
@@ -30,8 +30,12 @@ function Weight({ labelKey, tons, color }) {
 }
 
 function TimestampValue({ labelKey, timestamp }) {
+  const todayStartMs = useDayStartMs();
   return (
-    <LabeledValue label={translate(labelKey)} value={timestamp && formatDateTime(timestamp)} />
+    <LabeledValue
+      label={translate(labelKey)}
+      value={timestamp && formatDateTime(timestamp, todayStartMs)}
+    />
   );
 }
 

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
@@ -42,8 +43,18 @@ function StatusFilter({ status, count = 0, isSelected, onSelect }) {
 export function StatusFilterBar({ selectedStatus, onSelect }) {
   const { queuedCount, uploadingCount, failedCount } = useSelector(selectQueueCounts);
   const counts = { queued: queuedCount, uploading: uploadingCount, failed: failedCount };
+  const scrollRef = useRef(null);
+
+  // Show all selects the first filter while the bar may be scrolled past it.
+  useEffect(() => {
+    if (selectedStatus === null) {
+      scrollRef.current.scrollTo({ x: 0, animated: false });
+    }
+  }, [selectedStatus]);
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
