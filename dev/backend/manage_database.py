@@ -24,7 +24,9 @@ async def manage_database(action: str, database_url: str) -> None:
         elif not await connection.fetchval(
             "SELECT true FROM pg_database WHERE datname = $1", database_name
         ):
-            await connection.execute(f"CREATE DATABASE {identifier}")
+            await connection.execute(
+                f"CREATE DATABASE {identifier} TEMPLATE template0 ENCODING 'UTF8'"
+            )
     finally:
         await connection.close()
 

@@ -5,7 +5,7 @@ const { promisify } = require('node:util');
 const SERVER_DIRECTORY = path.resolve(__dirname, '../../server');
 const PYTHON_PATH = path.join(SERVER_DIRECTORY, '.venv/bin/python');
 const INSTALL_COMMAND =
-  'python3 -m venv server/.venv && server/.venv/bin/pip install -r server/requirements-dev.txt';
+  'python3 -m venv server/.venv && server/.venv/bin/pip install --retries 1 -r server/requirements-dev.txt';
 
 /** Runs the server's Python in server/ and resolves to its stdout. Rejects with its stderr. */
 async function runPython(args, { env, encoding = 'utf8' } = {}) {
