@@ -1,15 +1,15 @@
 const { spawn } = require('node:child_process');
 
 /** Runs `expo <command>` on this directory, with a dev entry that calls the API on `apiPort`. */
-function spawnExpo(command, args, { apiPort, stdio = 'inherit' }) {
+function spawnExpo(command, args, { apiPort, env, stdio = 'inherit' }) {
   return spawn(process.execPath, [require.resolve('expo/bin/cli'), command, ...args], {
     cwd: __dirname,
-    // These flags keep the CLI from contacting hosted services and downloading a desktop debugger.
+    // Offline mode keeps the CLI from contacting Expo's hosted services, which nothing here uses.
     env: {
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
-      EXPO_UNSTABLE_HEADLESS: '1',
       ...process.env,
+      ...env,
       EXPO_PUBLIC_API_PORT: String(apiPort),
     },
     stdio,

@@ -17,6 +17,8 @@ async function exportWebBundle({ apiPort, bundleDirectory }) {
   const args = ['--platform', 'web', '--dev', '--no-minify', '--output-dir', bundleDirectory];
   const expoProcess = spawnExpo('export', args, {
     apiPort,
+    // Otherwise the CLI downloads its desktop debugger.
+    env: { EXPO_UNSTABLE_HEADLESS: '1' },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
   const [exitCode] = await once(expoProcess, 'exit');
