@@ -130,3 +130,13 @@ class TicketPhotoRow(Table, table=True):
     key: UUID = Field(primary_key=True)
     # Relative to MEDIA_DIR.
     file_path: str
+
+
+class DeletedTicketRow(Table, table=True):
+    """An id that the driver deleted, so that a delayed request cannot create the ticket again."""
+
+    __tablename__ = "deleted_tickets"
+
+    driver_id: UUID = Field(primary_key=True, foreign_key="drivers.id")
+    ticket_id: UUID = Field(primary_key=True)
+    deleted_at: datetime = define_current_time()

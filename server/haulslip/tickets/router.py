@@ -93,9 +93,11 @@ async def get_ticket(ticket_id: UUID, session: CurrentSession, pool: PoolDepende
 async def delete_ticket(
     ticket_id: UUID, session: CurrentSession, pool: PoolDependency, settings: SettingsDependency
 ) -> None:
-    """Removes an incomplete ticket and its photos."""
+    """Removes an incomplete ticket. After a 204 or a 404, `POST /tickets` refuses this id."""
     async with begin_transaction(pool) as connection:
         files = await upload.delete_incomplete(connection, session.driver_id, ticket_id)
+    if files is None:
+        raise NotFoundError
     await delete_files(settings.media_dir, files)
 
 

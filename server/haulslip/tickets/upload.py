@@ -8,7 +8,8 @@ from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import all_, and_, bindparam, delete, func, insert, or_, update
+from sqlalchemy import all_, and_, bindparam, delete, func, or_, update
+from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select
 
 from haulslip import errors
@@ -20,7 +21,7 @@ from haulslip.loads import service as loads
 from haulslip.loads.models import LoadRow
 from haulslip.tickets import families, history
 from haulslip.tickets.conditions import IS_IN_COMPANY, IS_TICKET, NEXT_UPDATED_AT
-from haulslip.tickets.models import TicketPhotoRow, TicketRow
+from haulslip.tickets.models import DeletedTicketRow, TicketPhotoRow, TicketRow
 from haulslip.tickets.rules import derive_ticket_values
 from haulslip.tickets.schemas import Ticket, TicketCreate
 
@@ -31,9 +32,11 @@ REVISABLE_COLUMNS = [
 ]
 
 # Advisory locks, because the rows that they protect may not exist yet.
+_lock_id = func.pg_advisory_xact_lock(TICKET_ID_LOCK_SPACE, func.hashtext(bindparam("id_key")))
+LOCK_ID = Query(select(_lock_id))
 LOCK_ID_AND_NUMBER = Query(
     select(
-        func.pg_advisory_xact_lock(TICKET_ID_LOCK_SPACE, func.hashtext(bindparam("id_key"))),
+        _lock_id,
         func.pg_advisory_xact_lock(
             TICKET_NUMBER_LOCK_SPACE, func.hashtext(bindparam("number_key"))
         ),
@@ -82,6 +85,15 @@ COMPLETE_TICKET = Query(
     )
 )
 DELETE_TICKET = Query(delete(TicketRow).where(IS_TICKET))
+INSERT_DELETION = Query(
+    insert(DeletedTicketRow).values(bind_columns("driver_id", "ticket_id")).on_conflict_do_nothing()
+)
+SELECT_DELETION = Query(
+    select(DeletedTicketRow.ticket_id).where(
+        DeletedTicketRow.driver_id == bindparam("driver_id"),
+        DeletedTicketRow.ticket_id == bindparam("ticket_id"),
+    )
+)
 INSERT_PHOTO = Query(insert(TicketPhotoRow).values(bind_columns("ticket_id", "key", "file_path")))
 DELETE_OTHER_PHOTOS = Query(
     delete(TicketPhotoRow)
@@ -168,6 +180,10 @@ async def save_record(
     await LOCK_ID_AND_NUMBER.execute(connection, id_key=str(body.id), number_key=number_key)
     stored = await _lock_ticket(connection, session.driver_id, body.id)
     if stored is None:
+        if await SELECT_DELETION.fetch_optional(
+            connection, driver_id=session.driver_id, ticket_id=body.id
+        ):
+            raise errors.NotFoundError(f"The driver deleted the ticket with the id {body.id}.")
         values = await _validate_record(connection, session, body)
         ticket = await INSERT_TICKET.fetch_one(connection, **values)
         return UploadResult(await _complete_if_ready(connection, ticket), [], is_new=True)
@@ -204,12 +220,20 @@ async def attach_photos(
     return UploadResult(await _complete_if_ready(connection, ticket), unreferenced_files)
 
 
-async def delete_incomplete(connection: Connection, driver_id: UUID, ticket_id: UUID) -> list[str]:
-    ticket = await _lock_ticket(connection, driver_id, ticket_id)
-    if ticket is None:
-        raise errors.NotFoundError
-    if ticket["status"] != "uploading":
-        raise errors.TicketAlreadySubmittedError
+async def delete_rows(connection: Connection, ticket_id: UUID) -> list[str]:
+    """Delete an incomplete ticket whose row the caller has locked."""
     unreferenced_files = await _delete_other_photos(connection, ticket_id, kept_keys=[])
     await DELETE_TICKET.execute(connection, ticket_id=ticket_id)
     return unreferenced_files
+
+
+async def delete_incomplete(
+    connection: Connection, driver_id: UUID, ticket_id: UUID
+) -> list[str] | None:
+    """Record the deletion even if the ticket has not arrived yet, and then return None."""
+    await LOCK_ID.execute(connection, id_key=str(ticket_id))
+    ticket = await _lock_ticket(connection, driver_id, ticket_id)
+    if ticket and ticket["status"] != "uploading":
+        raise errors.TicketAlreadySubmittedError
+    await INSERT_DELETION.execute(connection, driver_id=driver_id, ticket_id=ticket_id)
+    return await delete_rows(connection, ticket_id) if ticket else None
