@@ -4,10 +4,12 @@ import { createListenerSet } from './listenerSet';
 
 // A Wi-Fi login page answers 200, so only the exact status of /ready counts.
 const READY_STATUS = 204;
+const PROBE_TIMEOUT_MS = 15_000;
 
 /** Reports whether the server's /ready is reachable. Listeners get changes only. */
 export function createNetwork({ apiBaseUrl }) {
   const listeners = createListenerSet();
+  const reachabilityUrl = `${apiBaseUrl}/ready`;
   let isOnline = null;
 
   function setIsOnline(nextIsOnline) {
@@ -21,7 +23,8 @@ export function createNetwork({ apiBaseUrl }) {
   // useNativeReachability off, and does not correct it while the probe's result is unchanged.
   // Therefore "online" comes from the probe's response, and only "offline" from NetInfo's state.
   NetInfo.configure({
-    reachabilityUrl: `${apiBaseUrl}/ready`,
+    reachabilityUrl,
+    reachabilityRequestTimeout: PROBE_TIMEOUT_MS,
     reachabilityMethod: 'GET',
     useNativeReachability: false,
     async reachabilityTest(response) {
@@ -44,9 +47,16 @@ export function createNetwork({ apiBaseUrl }) {
       return unsubscribe;
     },
 
-    /** Starts a probe now. Its result reaches the listeners. */
+    /** Probes now. NetInfo.refresh() during one of NetInfo's probes would add a polling loop. */
     async refresh() {
-      await NetInfo.refresh();
+      const abortController = new AbortController();
+      const timeoutId = setTimeout(() => abortController.abort(), PROBE_TIMEOUT_MS);
+      const status = await fetch(reachabilityUrl, { signal: abortController.signal }).then(
+        (response) => response.status,
+        () => null,
+      );
+      clearTimeout(timeoutId);
+      setIsOnline(status === READY_STATUS);
     },
   };
 }

@@ -95,3 +95,20 @@ test('a late subscriber gets the current value', async () => {
 
   expect(listener.mock.calls).toEqual([[true]]);
 });
+
+test('refreshes in a dead zone add no polling loop', async () => {
+  const { network } = await startNetwork({ respond: neverRespond });
+  async function countProbes() {
+    fetch.mockClear();
+    await jest.advanceTimersByTimeAsync(200_000);
+    return fetch.mock.calls.length;
+  }
+  const initialProbeCount = await countProbes();
+
+  for (let refreshIndex = 0; refreshIndex < 10; refreshIndex += 1) {
+    network.refresh();
+    await jest.advanceTimersByTimeAsync(27_000);
+  }
+
+  expect(await countProbes()).toBeLessThanOrEqual(initialProbeCount + 1);
+});

@@ -2,7 +2,7 @@ import { create as createAxiosInstance } from 'axios';
 
 import { createNetworkError, toApiError } from './errors';
 
-const REQUEST_TIMEOUT_MS = 15_000;
+export const REQUEST_TIMEOUT_MS = 15_000;
 
 /**
  * Binds a request to the session that started it.

@@ -70,7 +70,7 @@ export function withPersistence(reducer, storage) {
       key: 'cache',
       version: 1,
       storage,
-      whitelist: ['preferences', 'cache', ...Object.keys(LIMITERS)],
+      whitelist: ['preferences', 'sessionEndNotice', 'cache', ...Object.keys(LIMITERS)],
       transforms: [sizeLimit],
       // The default of 5 s would replace the cache with an empty one after a slow read.
       timeout: 0,

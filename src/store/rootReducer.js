@@ -1,6 +1,6 @@
 import { combineReducers } from '@reduxjs/toolkit';
 
-import { authSlice, sessionEnded, sessionStarted } from './auth/slice';
+import { sessionEnded, sessionEndNoticeSlice, sessionSlice, sessionStarted } from './auth/slice';
 import { changesSlice } from './changes/slice';
 import { deviceSlice } from './device/slice';
 import { draftsSlice } from './drafts/slice';
@@ -14,7 +14,6 @@ import { ticketsSlice } from './tickets/slice';
 import { toastSlice } from './toast/slice';
 
 const combinedReducer = combineReducers({
-  auth: authSlice.reducer,
   cache: cacheSlice.reducer,
   changes: changesSlice.reducer,
   device: deviceSlice.reducer,
@@ -25,6 +24,8 @@ const combinedReducer = combineReducers({
   notificationTap: notificationTapSlice.reducer,
   preferences: preferencesSlice.reducer,
   queue: queueSlice.reducer,
+  session: sessionSlice.reducer,
+  sessionEndNotice: sessionEndNoticeSlice.reducer,
   sync: syncSlice.reducer,
   tickets: ticketsSlice.reducer,
   toast: toastSlice.reducer,

@@ -31,6 +31,8 @@ export const settings = {
     action: 'Sign out',
     title: 'Sign out?',
     message: 'You will need signal to sign in again.',
+    unsentStatus:
+      'Dispatch has not received a load that you marked. It is sent when you next sign in here.',
     confirm: 'Yes, sign out',
     queuedTitle: {
       one: '%{count} ticket is not sent yet',

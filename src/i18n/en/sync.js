@@ -7,6 +7,11 @@ export const sync = {
   ticketFailed: 'Ticket %{ticketNumber} was not sent',
   ticketNeedsAnswer: 'Ticket %{ticketNumber} needs your answer',
   ticketKept: 'It is saved on this device. Tap to finish it.',
+  signedOut: 'You were signed out',
+  signInToSend: {
+    one: 'Sign in again to send your saved ticket.',
+    other: 'Sign in again to send your %{count} saved tickets.',
+  },
   deletionRefused: 'Ticket %{ticketNumber} already reached dispatch',
   deletionRefusedBody: 'It could not be deleted, and is back in History.',
 };

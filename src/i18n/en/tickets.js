@@ -89,9 +89,9 @@ export const tickets = {
     failedTitle: 'Dispatch does not have this ticket',
     duplicateTitle: 'Possible duplicate ticket',
     duplicateMessage:
-      'Dispatch already has ticket %{ticketNumber} for this load. Send this one only if it is another haul.',
+      'Another ticket %{ticketNumber} was already sent or started for this load. If it is not in your History, ask dispatch before you delete this one.',
     duplicateUnscheduledMessage:
-      'Dispatch already has an unscheduled ticket %{ticketNumber}. Send this one only if it is another haul.',
+      'Another unscheduled ticket %{ticketNumber} was already sent or started. If it is not in your History, ask dispatch before you delete this one.',
     conflictTitle: 'Dispatch has the earlier version',
     conflictMessage:
       'This ticket got through before you edited it. Send your changes as a correction, or discard them.',

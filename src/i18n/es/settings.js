@@ -34,6 +34,8 @@ export const settings = {
     action: 'Cerrar sesión',
     title: '¿Cerrar sesión?',
     message: 'Necesitará señal para volver a iniciar sesión.',
+    unsentStatus:
+      'Despacho no ha recibido una carga que usted marcó. Se enviará cuando vuelva a iniciar sesión aquí.',
     confirm: 'Sí, cerrar sesión',
     queuedTitle: {
       one: 'Hay %{count} ticket sin enviar',

@@ -89,9 +89,9 @@ export const tickets = {
     failedTitle: 'Despacho no tiene este ticket',
     duplicateTitle: 'Posible ticket duplicado',
     duplicateMessage:
-      'Despacho ya tiene el ticket %{ticketNumber} para esta carga. Envíe este solo si es otro viaje.',
+      'Ya se envió o se empezó a enviar otro ticket %{ticketNumber} para esta carga. Si no está en su Historial, consulte a despacho antes de eliminar este.',
     duplicateUnscheduledMessage:
-      'Despacho ya tiene un ticket no programado %{ticketNumber}. Envíe este solo si es otro viaje.',
+      'Ya se envió o se empezó a enviar otro ticket no programado %{ticketNumber}. Si no está en su Historial, consulte a despacho antes de eliminar este.',
     conflictTitle: 'Despacho tiene la versión anterior',
     conflictMessage:
       'Este ticket llegó antes de que usted lo editara. Envíe sus cambios como corrección o descártelos.',

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { setDeviceLocale } from '../../../test/deviceSettings';
 import { createEnvironment } from '../../../test/environment';
 import { renderAppWithPress } from '../../../test/ticketScreens';
+import { changeLoadStatus } from '../../store/loads/commands';
 import { selectQueueCounts } from '../../store/queue/selectors';
 
 async function renderSettings(environment) {
@@ -149,6 +150,17 @@ describe('notification permission', () => {
 });
 
 describe('Sign out', () => {
+  test('warns of a load status that dispatch has not received', async () => {
+    const { backend, perform, setOnline, dispatch, press } = await renderSettings();
+    const load = await perform(() => backend.assignLoad());
+    await setOnline(false);
+    await dispatch(changeLoadStatus({ loadId: load.id, status: 'delivered' }));
+
+    await press('button', 'Sign out');
+
+    expect(screen.getByText(/Dispatch has not received a load that you marked/)).toBeVisible();
+  });
+
   test('returns to Sign In after the confirmation', async () => {
     const { press } = await renderSettings();
 

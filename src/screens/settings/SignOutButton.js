@@ -5,6 +5,7 @@ import { BusyOverlay, Button, ConfirmationSheet } from '../../components/ui';
 import { useCommand } from '../../hooks';
 import { translate } from '../../i18n';
 import { signOut } from '../../store/auth/commands';
+import { selectHasUnsentLoadStatus } from '../../store/changes/selectors';
 import { selectQueueCounts } from '../../store/queue/selectors';
 import { showToast } from '../../store/toast/slice';
 
@@ -12,6 +13,7 @@ import { showToast } from '../../store/toast/slice';
 export function SignOutButton({ style }) {
   const dispatch = useDispatch();
   const { totalCount: count } = useSelector(selectQueueCounts);
+  const hasUnsentStatus = useSelector(selectHasUnsentLoadStatus);
   const [runSignOut, isSigningOut] = useCommand(signOut);
   const [sheetStep, setSheetStep] = useState(null);
 
@@ -27,11 +29,16 @@ export function SignOutButton({ style }) {
     return { label: translate(labelKey), variant, onPress };
   }
 
+  function getMessage(messageKey) {
+    const statusNotice = hasUnsentStatus ? ` ${translate('settings.signOut.unsentStatus')}` : '';
+    return translate(messageKey) + statusNotice;
+  }
+
   function getSheetProps() {
     if (count === 0) {
       return {
         title: translate('settings.signOut.title'),
-        message: translate('settings.signOut.message'),
+        message: getMessage('settings.signOut.message'),
         actions: [createAction('settings.signOut.confirm', 'danger', () => confirmSignOut(false))],
       };
     }
@@ -48,7 +55,7 @@ export function SignOutButton({ style }) {
     }
     return {
       title: translate('settings.signOut.queuedTitle', { count }),
-      message: translate('settings.signOut.queuedMessage'),
+      message: getMessage('settings.signOut.queuedMessage'),
       actions: [
         createAction('settings.signOut.keep', 'primary', () => confirmSignOut(false)),
         createAction('settings.signOut.discard', 'danger', () => setSheetStep('confirmDiscard')),

@@ -7,7 +7,8 @@ import { refreshNetworkState } from '../device/sagas';
 import { selectIsNetworkUp } from '../device/selectors';
 import { callApi, callOptional, callStorage } from '../effects';
 import { discardUnsentTickets } from '../queue/itemSagas';
-import { measureClockOffset, readDriverRecords, withSessionLock } from './sagas';
+import { measureClockOffset } from '../sync/clock';
+import { readDriverRecords, withSessionLock } from './sagas';
 import { selectIsSignedIn, selectToken } from './selectors';
 import { sessionEnded, sessionStarted } from './slice';
 
@@ -26,9 +27,8 @@ export const signIn = createCommand(
     }
     const api = yield getContext('api');
     const credentialStorage = yield getContext('credentialStorage');
-    const response = yield call(callApiWhenOnline, api.auth.logIn, credentials);
-    const { token, driver, company, serverTime } = response;
-    yield call(measureClockOffset, serverTime);
+    const request = call(callApiWhenOnline, api.auth.logIn, credentials);
+    const { token, driver, company, serverTime } = yield call(measureClockOffset, request);
 
     const records = yield call(readDriverRecords, driver);
     const session = { token, tokenIssuedAt: serverTime, driver, company };

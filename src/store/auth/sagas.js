@@ -1,9 +1,12 @@
 import { all, call, getContext, put, select } from 'redux-saga/effects';
 
 import { findOrphanedPhotos, restoreDriverRecords } from '../../domain/recovery';
+import { translate } from '../../i18n';
+import { selectIsAppActive } from '../device/selectors';
 import { callApi, callOptional, callStorage, withLock } from '../effects';
-import { clockOffsetMeasured } from '../sync/slice';
-import { selectSession } from './selectors';
+import { displayNotification } from '../messages/notifications';
+import { measureClockOffset } from '../sync/clock';
+import { selectSession, selectSessionEndNotice } from './selectors';
 import { sessionUpdated } from './slice';
 
 const TOKEN_RENEWAL_INTERVAL_MS = 24 * 60 * 60_000;
@@ -28,10 +31,6 @@ export function* readDriverRecords(driver) {
   return restoreDriverRecords({ entries, photoFileNames, driver, now: new Date().toISOString() });
 }
 
-export function* measureClockOffset(serverTime) {
-  yield put(clockOffsetMeasured(Date.parse(serverTime) - Date.now()));
-}
-
 const updateSession = withSessionLock(function* (updatedFields) {
   const session = yield select(selectSession);
   const updatedSession = { ...session, ...updatedFields };
@@ -45,8 +44,8 @@ const updateSession = withSessionLock(function* (updatedFields) {
 
 export function* syncProfile() {
   const api = yield getContext('api');
-  const { driver, company, serverTime } = yield call(callApi, api.auth.getProfile);
-  yield call(measureClockOffset, serverTime);
+  const request = call(callApi, api.auth.getProfile);
+  const { driver, company, serverTime } = yield call(measureClockOffset, request);
   yield call(updateSession, { driver, company });
 
   const { tokenIssuedAt } = yield select(selectSession);
@@ -68,4 +67,11 @@ export const clearSessionData = withSessionLock(function* () {
     pushChannel.dismissNotifications,
   ];
   yield all(operations.map((operation) => call(callOptional, operation)));
+
+  const count = (yield select(selectSessionEndNotice))?.keptTicketCount;
+  if (count > 0 && !(yield select(selectIsAppActive))) {
+    const title = translate('sync.signedOut');
+    const body = translate('sync.signInToSend', { count });
+    yield call(displayNotification, { id: 'session-ended', title, body, target: {} });
+  }
 });

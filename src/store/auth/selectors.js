@@ -1,7 +1,7 @@
-export const selectSession = (state) => state.auth.session;
-export const selectIsSignedIn = (state) => state.auth.session !== null;
-export const selectToken = (state) => state.auth.session?.token;
-export const selectDriver = (state) => state.auth.session?.driver;
-export const selectCompany = (state) => state.auth.session?.company;
-export const selectSessionEndNotice = (state) => state.auth.sessionEndNotice;
+export const selectSession = (state) => state.session;
+export const selectIsSignedIn = (state) => state.session !== null;
+export const selectToken = (state) => state.session?.token;
+export const selectDriver = (state) => state.session?.driver;
+export const selectCompany = (state) => state.session?.company;
+export const selectSessionEndNotice = (state) => state.sessionEndNotice;
 export const selectRememberedCompanyCode = (state) => state.preferences.companyCode;

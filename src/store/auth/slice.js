@@ -1,22 +1,28 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-export const authSlice = createSlice({
-  name: 'auth',
-  initialState: { session: null, sessionEndNotice: null },
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState: null,
   reducers: {
     /** The payload also carries the driver's stored queue items, drafts and changes. */
-    sessionStarted: (state, { payload }) => ({ session: payload.session, sessionEndNotice: null }),
-
-    sessionUpdated(state, { payload: session }) {
-      state.session = session;
-    },
-
-    /** `errorCode` is the server's reason, and is absent when the driver signed out. */
-    sessionEnded: (state, { payload: { errorCode, keptTicketCount } }) => ({
-      session: null,
-      sessionEndNotice: errorCode ? { errorCode, keptTicketCount } : null,
-    }),
+    sessionStarted: (session, { payload }) => payload.session,
+    sessionUpdated: (session, { payload }) => payload,
+    /** The payload's `errorCode` is the server's reason, and is absent after a sign-out. */
+    sessionEnded: () => null,
   },
 });
 
-export const { sessionStarted, sessionUpdated, sessionEnded } = authSlice.actions;
+export const { sessionStarted, sessionUpdated, sessionEnded } = sessionSlice.actions;
+
+/** Persisted, because a session can end in the background, with no screen to show the reason. */
+export const sessionEndNoticeSlice = createSlice({
+  name: 'sessionEndNotice',
+  initialState: null,
+  reducers: {},
+  extraReducers: (builder) =>
+    builder
+      .addCase(sessionStarted, () => null)
+      .addCase(sessionEnded, (notice, { payload: { errorCode, keptTicketCount } }) =>
+        errorCode ? { errorCode, keptTicketCount } : null,
+      ),
+});

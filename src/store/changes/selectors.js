@@ -7,3 +7,6 @@ export function selectNextChange(state) {
   const [change] = selectChanges(state);
   return change && !selectIsUndoable(state, change.id) ? change : undefined;
 }
+
+export const selectHasUnsentLoadStatus = (state) =>
+  selectChanges(state).some((change) => change.type === 'loadStatus');

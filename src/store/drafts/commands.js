@@ -92,10 +92,13 @@ export const closeDraft = createDraftCommand(function* ({ ticketId, isChanged })
 
 export const discardDraft = createDraftCommand(({ ticketId }) => removeDraft(ticketId));
 
-export const attachDraftLoad = createDraftCommand(function* ({ ticketId, values }, { loadId }) {
+/** The material follows the load, unless the driver has typed another. */
+export const attachDraftLoad = createDraftCommand(function* (draft, { ticketId, loadId }) {
+  const { values } = draft;
   const load = loadId ? yield call(getExisting, selectLoadById, loadId) : null;
   const loadFields = getLoadFields(load, yield select(selectDriver));
-  const material = values.material || (load?.material ?? '');
+  const isMaterialTyped = values.material && values.material !== draft.load?.material;
+  const material = isMaterialTyped ? values.material : (load?.material ?? '');
   yield put(draftChanged({ ticketId, ...loadFields, values: { ...values, material } }));
   yield call(saveDraft, ticketId);
 });

@@ -5,7 +5,7 @@ import { selectLaunchStatus } from '../launch/selectors';
 import { retryTicket } from '../queue/commands';
 import { selectTickets } from '../tickets/selectors';
 import { selectToast } from '../toast/slice';
-import { addDraftPhoto, discardDraft, openDraft, submitDraft } from './commands';
+import { addDraftPhoto, attachDraftLoad, discardDraft, openDraft, submitDraft } from './commands';
 import { selectDraft, selectDrafts } from './selectors';
 
 const STORAGE_READS = ['keyValueStorage.getItem', 'keyValueStorage.multiGet'];
@@ -195,6 +195,21 @@ describe('a draft', () => {
     expect(device.photoFiles.size).toBe(0);
   });
 
+  test.each([
+    ['follows a change of load', {}, 'Riprap'],
+    ['stays as the driver typed it', { material: 'Fill' }, 'Fill'],
+  ])('has a material that %s', async (description, typedFields, expectedMaterial) => {
+    const { backend, perform, fillDraft, dispatch, select } = await launchEnvironment();
+    const ticketId = await fillDraft({}, typedFields);
+
+    for (const material of ['Sand', 'Riprap']) {
+      const load = await perform(() => backend.assignLoad({ material }));
+      await dispatch(attachDraftLoad({ ticketId, loadId: load.id }));
+    }
+
+    expect(select(selectDraft, ticketId).values.material).toBe(expectedMaterial);
+  });
+
   test('refuses a sixth photo', async () => {
     const { fillDraft, dispatch } = await launchOffline();
     const ticketId = await fillDraft({}, { photoCount: 5 });
@@ -216,6 +231,20 @@ describe('capturedAt', () => {
     await dispatch(submitDraft({ ticketId }));
 
     expect(getMinutesAfterStart(getTicket(ticketId))).toBe(0);
+  });
+
+  test('is not shifted by a profile response that waited during a suspension', async () => {
+    const { backend, launch, advanceTime, setOnline, queueTicket, getTicket } =
+      await launchEnvironment();
+    backend.injectFault({ route: 'GET /me', type: 'delayResponse', delayMs: SECOND_MS });
+    await launch();
+    await setOnline(false);
+    jest.setSystemTime(Date.now() + HOUR_MS);
+    await advanceTime(SECOND_MS);
+
+    const ticketId = await queueTicket();
+
+    expect(getMinutesAfterStart(getTicket(ticketId))).toBe(60);
   });
 
   test('is corrected by the last known offset to the server clock', async () => {

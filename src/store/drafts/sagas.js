@@ -13,7 +13,7 @@ import { draftCreated, draftPatched, draftRemoved, updateDraftValues } from './s
 export function* saveDraft(ticketId) {
   const draft = yield select(selectDraft, ticketId);
   if (draft?.isChanged) {
-    const { isOpen, isChanged, photoDownloadStatus, ...record } = draft;
+    const { isOpen, isChanged, isNotified, photoDownloadStatus, ...record } = draft;
     yield call(callOptional, writeRecord, 'draft', ticketId, record);
   }
 }

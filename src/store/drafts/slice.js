@@ -10,7 +10,7 @@ function changeDraft(drafts, ticketId, applyChange) {
   }
 }
 
-/** Drafts by ticket id. `isOpen`, `isChanged` and `photoDownloadStatus` are not stored. */
+/** Drafts by ticket id. Only the fields of a Draft (domain/drafts.js) are stored. */
 export const draftsSlice = createSlice({
   name: 'drafts',
   initialState: {},

@@ -16,7 +16,7 @@ export function* displayNotification({ id, title, body, target }) {
     id,
     title,
     body,
-    data: { ...target, driverId: driver.id },
+    data: { ...target, driverId: driver?.id },
     channelName: getChannelName(),
   });
 }

@@ -1,15 +1,14 @@
 import { call, put, select } from 'redux-saga/effects';
 
 import { applyRefusal, applyRetryableFailure, isAwaitingAttempt } from '../../domain/queue';
-import { translate } from '../../i18n';
 import { callOptional } from '../effects';
-import { displayNotification } from '../messages/notifications';
 import { withRecordLock, writeRecord } from '../records';
 import { syncRequested } from '../sync/slice';
 import { ticketsReceived } from '../tickets/slice';
 import { showToast } from '../toast/slice';
 import { finishItem } from './itemSagas';
-import { selectIsHeldByEdit, selectQueueItem } from './selectors';
+import { notifyAboutTicket } from './notifications';
+import { selectIsHeldByEdit, selectQueueItem, selectQueueItems } from './selectors';
 import { itemSaved } from './slice';
 
 /** True once the driver has edited or deleted the ticket, or is editing it. */
@@ -18,17 +17,19 @@ export function selectIsAttemptOutdated(state, item) {
   return selectQueueItem(state, id) !== item || selectIsHeldByEdit(state, id);
 }
 
-function* notifyAboutTicket({ id, ticketNumber }, titleKey, bodyKey) {
-  yield call(displayNotification, {
-    id,
-    title: translate(titleKey, { ticketNumber }),
-    body: translate(bodyKey),
-    target: { ticketId: id },
-  });
+/** The server counts a half-uploaded ticket as a duplicate until it has received its DELETE. */
+function selectHasPendingDeletion(state, { ticketNumber }) {
+  return selectQueueItems(state).some(
+    ({ status, ticket }) =>
+      status === 'deleted' && ticket.ticketNumber.toLowerCase() === ticketNumber.toLowerCase(),
+  );
 }
 
 function* recordFailure(item, failure) {
-  const isRetryable = failure.isRetryable || item.status === 'deleted';
+  const isOwnDuplicate =
+    failure.errorCode === 'possible_duplicate' &&
+    (yield select(selectHasPendingDeletion, item.ticket));
+  const isRetryable = failure.isRetryable || isOwnDuplicate || item.status === 'deleted';
   const updatedItem = isRetryable
     ? applyRetryableFailure(item, { ...failure, nowMs: Date.now() })
     : applyRefusal(item, failure.errorCode);

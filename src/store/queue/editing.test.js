@@ -175,6 +175,18 @@ test('a half-uploaded ticket that is deleted and captured again raises no questi
   expect(getTicket(ticketId).status).toBe('submitted');
 });
 
+test('a recaptured ticket waits for a deletion that failed, and raises no question', async () => {
+  const { backend, queueTicket, dispatch, advanceTime, getTicket } = await launchEnvironment();
+  backend.injectFault({ route: POST_PHOTO, type: 'fail', count: 1 });
+  backend.injectFault({ route: 'DELETE /tickets/:id', type: 'disconnect', count: 1 });
+  await dispatch(deleteTicket({ ticketId: await queueTicket({ ticketNumber: 'T-100' }) }));
+
+  const ticketId = await queueTicket({ ticketNumber: 'T-100' });
+  await advanceTime(MINUTE_MS);
+
+  expect(getTicket(ticketId).status).toBe('submitted');
+});
+
 describe('a correction', () => {
   async function launchWithOriginal(status) {
     const environment = await launchEnvironment();

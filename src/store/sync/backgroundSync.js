@@ -1,11 +1,13 @@
 import { call, getContext, put, race, select, take } from 'redux-saga/effects';
 
+import { withSessionLock } from '../auth/sagas';
 import { selectIsSignedIn } from '../auth/selectors';
 import { sessionEnded } from '../auth/slice';
 import { createCommand } from '../createCommand';
 import { callOptional, waitUntil } from '../effects';
 import { selectLaunchStatus } from '../launch/selectors';
 import { restorationRequested } from '../launch/slice';
+import { notifyAboutUnfinishedEdits } from '../queue/notifications';
 import { selectHasUploadWork } from '../queue/selectors';
 import { attemptsForced } from '../queue/slice';
 import { syncAllResources } from './sagas';
@@ -18,6 +20,7 @@ export function* registerBackgroundTask() {
 function* syncAndUpload() {
   // NetInfo's state is as old as the suspension, so the attempts do not depend on it.
   yield put(attemptsForced());
+  yield call(notifyAboutUnfinishedEdits);
   const errors = yield call(syncAllResources);
   yield call(waitUntil, (state) => !selectHasUploadWork(state, Date.now()));
   return errors.length === 0;
@@ -37,6 +40,7 @@ export const runBackgroundSync = createCommand(function* () {
     ended: take(sessionEnded.type),
     hasSucceeded: call(syncAndUpload),
   });
-  yield call(yield getContext('flushCache'));
+  // After a 401, the lock waits for clearSessionData, which tells the driver.
+  yield call(withSessionLock(yield getContext('flushCache')));
   return Boolean(hasSucceeded);
 });

@@ -1,5 +1,5 @@
 import { launchEnvironment, MINUTE_MS, SECOND_MS } from '../../../test/environment';
-import { selectIsSignedIn } from '../auth/selectors';
+import { selectIsSignedIn, selectSessionEndNotice } from '../auth/selectors';
 import { runBackgroundSync } from './backgroundSync';
 
 const POST_PHOTO = 'POST /tickets/:id/photos';
@@ -112,4 +112,43 @@ test('the task resets an upload that a suspension left stale', async () => {
   await dispatch(runBackgroundSync());
 
   expect(getTicket(ticketId).status).toBe('submitted');
+});
+
+test('the task reminds once of an edit that holds a ticket back', async () => {
+  const { device, setOnline, queueTicket, fillDraft, dispatch } = await launchEnvironment();
+  await setOnline(false);
+  await fillDraft({ editTicketId: await queueTicket() }, { netTons: 21.5 });
+
+  await dispatch(runBackgroundSync());
+  await dispatch(runBackgroundSync());
+
+  expect(device.notifications.displayed).toMatchObject([
+    { title: 'Ticket T-100 needs your answer' },
+  ]);
+});
+
+describe('a 401 in the background', () => {
+  test('raises a notification about the kept ticket', async () => {
+    const { backend, device, runTaskAndKill } = await prepareBackgroundLaunch();
+    backend.revokeTokens();
+
+    await runTaskAndKill();
+
+    expect(device.notifications.displayed).toMatchObject([
+      { body: 'Sign in again to send your saved ticket.' },
+    ]);
+  });
+
+  test('is explained at the next launch', async () => {
+    const { backend, runTaskAndKill, launch, select } = await prepareBackgroundLaunch();
+    backend.revokeTokens();
+
+    await runTaskAndKill();
+    await launch();
+
+    expect(select(selectSessionEndNotice)).toEqual({
+      errorCode: 'invalid_token',
+      keptTicketCount: 1,
+    });
+  });
 });

@@ -266,3 +266,20 @@ describe('correction', () => {
     expect(screen.getByText('Add a new photo')).toBeVisible();
   });
 });
+
+test('a camera whose draft a second capture screen has closed does not come back', async () => {
+  const environment = createEnvironment();
+  const load = environment.backend.assignLoad();
+  const { backend, device, perform, press } = await renderCaptureApp(environment);
+  await press(/L-2041/);
+  await press('Capture Ticket');
+  await perform(() => backend.sendMessage({ loadId: load.id }));
+  await perform(() => device.tapNotification(device.notifications.displayed[0]));
+  await press('Capture Ticket');
+
+  await press('Close');
+  await press('Back');
+
+  expect(screen.queryByRole('button', { name: 'Take photo' })).toBeNull();
+  expect(getButton('Capture Ticket')).toBeVisible();
+});

@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useDispatch } from 'react-redux';
@@ -14,6 +14,7 @@ import { showToast } from '../../../store/toast/slice';
 export function useExitGuard({ draft, isFinished, onBack }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const [interceptedAction, setInterceptedAction] = useState(null);
   const confirmedActionRef = useRef(null);
 
@@ -27,13 +28,14 @@ export function useExitGuard({ draft, isFinished, onBack }) {
   });
 
   useEffect(() => {
-    if (!isFinished) return;
+    // A second capture screen on top of this one can finish the same draft.
+    if (!isFinished || !isFocused) return;
     if (confirmedActionRef.current) {
       navigation.dispatch(confirmedActionRef.current);
     } else {
       navigation.goBack();
     }
-  }, [isFinished, navigation]);
+  }, [isFinished, isFocused, navigation]);
 
   async function confirmExit() {
     confirmedActionRef.current = interceptedAction;

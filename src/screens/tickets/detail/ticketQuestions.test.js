@@ -16,7 +16,9 @@ describe('the duplicate question', () => {
   test('names the ticket that dispatch has', async () => {
     await renderDuplicate();
 
-    expect(screen.getByText(/Dispatch already has ticket T-100 for this load/)).toBeVisible();
+    expect(
+      screen.getByText(/Another ticket T-100 was already sent or started for this load/),
+    ).toBeVisible();
   });
 
   test('submits the ticket on Send anyway', async () => {
