@@ -5,7 +5,7 @@ import re
 import time
 import uuid
 
-from starlette.datastructures import Headers
+from starlette.datastructures import Headers, MutableHeaders
 from starlette.exceptions import HTTPException
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
@@ -37,21 +37,24 @@ class RequestLogMiddleware:
         start_time = time.perf_counter()
         status_code = None
 
-        async def send_with_request_id(message: Message) -> None:
+        async def send_with_headers(message: Message) -> None:
             nonlocal status_code
             if message["type"] == "http.response.start":
                 status_code = message["status"]
-                message["headers"] = [*message["headers"], (b"x-request-id", request_id.encode())]
+                headers = MutableHeaders(scope=message)
+                headers.append("X-Request-ID", request_id)
+                # A phone's HTTP cache would keep one driver's data after sign-out.
+                headers.setdefault("Cache-Control", "no-store")
             await send(message)
 
         try:
-            await self.app(scope, receive, send_with_request_id)
+            await self.app(scope, receive, send_with_headers)
         except Exception as error:
             response = build_error_response(convert_exception(error))
             if status_code is not None:
                 # The server then aborts the connection, so a partial body never looks complete.
                 raise
-            await response(scope, receive, send_with_request_id)
+            await response(scope, receive, send_with_headers)
         finally:
             details = {
                 "method": scope["method"],

@@ -128,3 +128,9 @@ async def test_server_with_two_workers_exits_and_names_the_missing_settings():
     for name in ("DATABASE_URL", "JWT_SECRET", "MEDIA_DIR"):
         assert f"{name} is not set" in output
     assert "Traceback" not in output
+
+
+async def test_json_responses_are_not_cacheable(driver):
+    response = await driver.get("/me")
+
+    assert response.headers["Cache-Control"] == "no-store"
