@@ -89,3 +89,17 @@ async def test_misspelled_filter_is_refused(dispatch, path):
 
 async def test_snake_case_filter_is_refused(dispatch, driver):
     assert get_invalid_fields(await dispatch.get(PATH, driver_id=driver.id)) == ["driver_id"]
+
+
+@pytest.mark.parametrize("path", ["/dispatch/tickets", "/dispatch/tickets.csv"])
+async def test_repeated_filter_is_refused(dispatch, driver, other_driver, path):
+    response = await dispatch.get(path, driverId=[driver.id, other_driver.id])
+
+    assert get_invalid_fields(response) == ["driverId"]
+
+
+@pytest.mark.parametrize("name", ["driverId", "status", "reviewedFrom"])
+async def test_empty_filter_is_refused(dispatch, name):
+    response = await dispatch.get("/dispatch/tickets.csv", **{name: ""})
+
+    assert get_invalid_fields(response) == [name]
