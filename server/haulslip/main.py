@@ -33,6 +33,7 @@ from haulslip.tickets import dispatch_router as tickets_dispatch_router
 from haulslip.tickets import router as tickets_router
 from haulslip.tickets.export import MAX_CONCURRENT_EXPORTS
 from haulslip.tickets.jobs import purge_abandoned_uploads
+from haulslip.tickets.photo_files import purge_temporary_files
 
 # Requests are matched in this order, so the most frequent come first.
 ROUTER_MODULES = (
@@ -54,6 +55,7 @@ def build_jobs(pool: Pool, settings: Settings) -> list[Job]:
     jobs = [
         Job("purge_uploads", hour, partial(purge_abandoned_uploads, pool, settings.media_dir)),
         Job("purge_credentials", hour, partial(purge_expired_credentials, pool)),
+        Job("purge_temporary_files", 24 * hour, partial(purge_temporary_files, settings.media_dir)),
     ]
     if settings.is_mail_enabled:
         mail_interval = timedelta(seconds=settings.mail_interval_seconds)
@@ -90,6 +92,8 @@ def build_api() -> FastAPI:
         # Both pages would load scripts from a CDN.
         docs_url=None,
         redoc_url=None,
+        # Behind a TLS proxy, the redirect would send a request and its credential to http://.
+        redirect_slashes=False,
         generate_unique_id_function=lambda route: route.name,
     )
     register_error_handlers(app)

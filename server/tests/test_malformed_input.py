@@ -128,5 +128,19 @@ async def test_unknown_path_has_a_code(anonymous):
     assert get_error(await anonymous.get("/unknown")) == (404, "not_found")
 
 
+async def test_trailing_slash_is_404_and_not_a_redirect(dispatch):
+    assert get_error(await dispatch.get("/dispatch/tickets/")) == (404, "not_found")
+
+
+async def test_unusable_multipart_charset_is_422(driver):
+    path = f"/tickets/{(await driver.start_ticket())['id']}/photos"
+    headers = {"Content-Type": "multipart/form-data; boundary=x; charset=undefined"}
+    content = b'--x\r\nContent-Disposition: form-data; name="photos"\r\n\r\n\r\n--x--\r\n'
+
+    response = await driver.request("POST", path, headers, content=content)
+
+    assert get_invalid_fields(response) == ["photos"]
+
+
 async def test_unsupported_method_has_a_code(anonymous):
     assert get_error(await anonymous.delete("/me")) == (405, "method_not_allowed")

@@ -63,7 +63,7 @@ async def test_shutdown_waits_for_a_running_job(pool):
 def test_mail_jobs_need_smtp_settings(pool, settings, setting_values):
     mail_settings = Settings(**setting_values, smtp_host="127.0.0.1", smtp_from="a@example.com")
 
-    purge_jobs = ["purge_uploads", "purge_credentials"]
+    purge_jobs = ["purge_uploads", "purge_credentials", "purge_temporary_files"]
     all_jobs = [*purge_jobs, "send_mail", "enqueue_digests"]
     assert [job.name for job in build_jobs(pool, settings)] == purge_jobs
     assert [job.name for job in build_jobs(pool, mail_settings)] == all_jobs

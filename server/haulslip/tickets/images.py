@@ -6,13 +6,22 @@ from concurrent.futures import ThreadPoolExecutor
 from pathlib import Path
 from typing import BinaryIO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image
 
 from haulslip.errors import InvalidPhotoError
 
 MAX_PIXEL_COUNT = 25_000_000
 THUMBNAIL_SIZE = (320, 320)
 THUMBNAIL_QUALITY = 70
+TRANSPOSES_BY_ORIENTATION: dict[object, Image.Transpose] = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
 
 # Few threads, which bounds the memory of concurrent decodes.
 _executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="jpeg")
@@ -35,9 +44,12 @@ def _encode_thumbnail(path: Path) -> bytes:
     output = io.BytesIO()
     with Image.open(path, formats=["JPEG"]) as image:
         image.thumbnail(THUMBNAIL_SIZE, reducing_gap=1)
-        ImageOps.exif_transpose(image).convert("RGB").save(
-            output, "JPEG", quality=THUMBNAIL_QUALITY
-        )
+        thumbnail = image.convert("RGB")
+        # ImageOps.exif_transpose also rewrites the EXIF data, and fails on any malformed tag.
+        orientation = image.getexif().get(ExifTags.Base.Orientation)
+    if orientation in TRANSPOSES_BY_ORIENTATION:
+        thumbnail = thumbnail.transpose(TRANSPOSES_BY_ORIENTATION[orientation])
+    thumbnail.save(output, "JPEG", quality=THUMBNAIL_QUALITY)
     return output.getvalue()
 
 

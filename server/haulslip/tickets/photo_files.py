@@ -8,7 +8,8 @@ import asyncio
 import logging
 import os
 from collections.abc import Iterable
-from datetime import UTC, datetime
+from contextlib import suppress
+from datetime import UTC, datetime, timedelta
 from pathlib import Path
 from uuid import uuid4
 
@@ -16,6 +17,8 @@ import aiofiles
 from starlette.datastructures import UploadFile
 
 COPY_CHUNK_BYTES = 1024 * 1024
+TEMPORARY_SUFFIX = ".tmp"
+STALE_TEMPORARY_FILE_AGE = timedelta(days=1)
 
 logger = logging.getLogger(__name__)
 
@@ -39,7 +42,7 @@ async def store_file(media_directory: Path, upload: UploadFile) -> str:
     """Write `upload` durably, and return its path relative to `media_directory`."""
     relative_path = f"{datetime.now(UTC):%Y-%m-%d}/{uuid4().hex}.jpg"
     path = media_directory / relative_path
-    temporary_path = path.with_suffix(".tmp")
+    temporary_path = path.with_suffix(TEMPORARY_SUFFIX)
     # Without `parents`, so that a missing MEDIA_DIR fails instead of being recreated empty.
     await asyncio.to_thread(path.parent.mkdir, exist_ok=True)
     await upload.seek(0)
@@ -51,7 +54,9 @@ async def store_file(media_directory: Path, upload: UploadFile) -> str:
             await asyncio.to_thread(os.fsync, file.fileno())
         await asyncio.to_thread(_publish_file, temporary_path, path)
     except OSError:
-        await delete_files(media_directory, [temporary_path.relative_to(media_directory)])
+        await delete_files(
+            media_directory, [temporary_path.relative_to(media_directory), relative_path]
+        )
         raise
     return relative_path
 
@@ -63,3 +68,23 @@ async def delete_files(media_directory: Path, relative_paths: Iterable[str | Pat
             await asyncio.to_thread((media_directory / relative_path).unlink, missing_ok=True)
         except OSError as error:
             logger.warning("Unreferenced file %s was not deleted: %r", relative_path, error)
+
+
+def _list_stale_temporary_files(media_directory: Path) -> list[Path]:
+    cutoff_timestamp = (datetime.now(UTC) - STALE_TEMPORARY_FILE_AGE).timestamp()
+    relative_paths = []
+    for path in media_directory.glob(f"*/*{TEMPORARY_SUFFIX}"):
+        # An upload in progress may have renamed the file since it was listed.
+        with suppress(FileNotFoundError):
+            if path.stat().st_mtime < cutoff_timestamp:
+                relative_paths.append(path.relative_to(media_directory))
+    return relative_paths
+
+
+async def purge_temporary_files(media_directory: Path) -> None:
+    """Delete the partial files of crashed uploads, which were never acknowledged.
+
+    An unreferenced .jpg stays: after a restore, it can be the only copy of an acknowledged photo.
+    """
+    relative_paths = await asyncio.to_thread(_list_stale_temporary_files, media_directory)
+    await delete_files(media_directory, relative_paths)

@@ -5,7 +5,6 @@ from pathlib import Path
 from uuid import UUID
 
 from fastapi import Request, Response
-from fastapi.responses import FileResponse
 from sqlalchemy import bindparam
 from sqlmodel import select
 from starlette.datastructures import FormData, UploadFile
@@ -74,7 +73,8 @@ async def _parse_form(request: Request) -> FormData:
     )
     try:
         return await parser.parse()
-    except MultiPartException as error:
+    except (MultiPartException, ValueError) as error:
+        # A ValueError comes from an unusable `charset` parameter.
         raise ValidationFailedError({"photos": f"must be file parts: {error}"}) from None
 
 
@@ -117,9 +117,8 @@ async def build_photo_response(
         raise NotFoundError
     path = media_directory / photo["file_path"]
     if size == "thumbnail":
-        thumbnail = await images.create_thumbnail(path)
-        return Response(thumbnail, headers=PHOTO_HEADERS, media_type="image/jpeg")
-    stat_result = await asyncio.to_thread(path.stat)
-    return FileResponse(
-        path, headers=PHOTO_HEADERS, media_type="image/jpeg", stat_result=stat_result
-    )
+        content = await images.create_thumbnail(path)
+    else:
+        # FileResponse would refuse an invalid Range header in plain text, without an error code.
+        content = await asyncio.to_thread(path.read_bytes)
+    return Response(content, headers=PHOTO_HEADERS, media_type="image/jpeg")
