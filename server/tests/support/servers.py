@@ -80,11 +80,10 @@ class Worker:
 
 
 @asynccontextmanager
-async def run_workers(worker_count, setting_values):
+async def run_workers(worker_count, setting_values, *options):
     """Yield worker processes, each on its own port, so that a test chooses which one it calls."""
-    workers = [
-        Worker(await start_module(UVICORN_ARGUMENTS, setting_values)) for _ in range(worker_count)
-    ]
+    arguments = (*UVICORN_ARGUMENTS, *options)
+    workers = [Worker(await start_module(arguments, setting_values)) for _ in range(worker_count)]
     log_tasks = [asyncio.create_task(worker.collect_log()) for worker in workers]
     try:
         for worker in workers:
