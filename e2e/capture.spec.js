@@ -67,3 +67,18 @@ test('a draft and its photo come back after a kill', async ({ app, company, devi
     .poll(() => company.dispatch.listTickets())
     .toMatchObject([{ ticketNumber: 'U-7', photoKeys: [expect.any(String)] }]);
 });
+
+test('a PNG from the library reaches dispatch as a JPEG', async ({ app, company, page }) => {
+  await app.openTab('newTicket');
+  const fileChooserOpened = page.waitForEvent('filechooser');
+  await app.pressButton('Library');
+  await (await fileChooserOpened).setFiles(require.resolve('../assets/icon.png'));
+  await expect(app.getText('1 of 5')).toBeVisible();
+
+  await app.pressButton('Next');
+  await app.fillTicketForm({ ticketNumber: 'U-7' });
+  await app.submitTicketForm();
+
+  // The server completes a ticket only once its photo decodes as a JPEG.
+  await expect.poll(() => company.dispatch.listTickets()).toMatchObject([{ status: 'submitted' }]);
+});
