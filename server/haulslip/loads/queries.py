@@ -51,6 +51,12 @@ LIST_FOR_COMPANY = PageQuery(
     load_number=func.lower(LoadRow.load_number) == func.lower(bindparam("load_number")),
 )
 SELECT_EVER_ASSIGNED = Query(_select_ever_assigned.where(_is_load, _is_in_company))
+# NULL unless the load is, or was, the driver's.
+EVER_ASSIGNED_LOAD_NUMBER = (
+    _select_ever_assigned.with_only_columns(col(LoadRow.load_number))
+    .where(_is_load, _is_in_company)
+    .scalar_subquery()
+)
 LOCK_EVER_ASSIGNED = Query(
     _select_ever_assigned.where(_is_load, _is_in_company).with_for_update(
         of=LoadRow, key_share=True

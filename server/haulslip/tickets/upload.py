@@ -8,7 +8,7 @@ from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import all_, and_, bindparam, delete, func, or_, update
+from sqlalchemy import all_, and_, bindparam, delete, exists, func, or_, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select
 
@@ -17,8 +17,8 @@ from haulslip.auth.sessions import DriverSession
 from haulslip.companies import service as companies
 from haulslip.database import Connection, Query, Row, bind_columns
 from haulslip.drivers import sync
-from haulslip.loads import service as loads
 from haulslip.loads.models import LoadRow
+from haulslip.loads.queries import EVER_ASSIGNED_LOAD_NUMBER
 from haulslip.tickets import families, history
 from haulslip.tickets.conditions import IS_IN_COMPANY, IS_TICKET, NEXT_UPDATED_AT
 from haulslip.tickets.models import DeletedTicketRow, TicketPhotoRow, TicketRow
@@ -43,24 +43,32 @@ LOCK_ID_AND_NUMBER = Query(
     )
 )
 LOCK_TICKET = Query(select(TicketRow).where(IS_TICKET).with_for_update(key_share=True))
-SELECT_DUPLICATE = Query(
-    select(TicketRow.id)
-    .where(
-        IS_IN_COMPANY,
-        func.lower(TicketRow.ticket_number) == func.lower(bindparam("ticket_number")),
-        col(TicketRow.load_id).is_not_distinct_from(bindparam("load_id")),
-        col(TicketRow.status) != "rejected",
-        col(TicketRow.id) != bindparam("id"),
-        # Neither the ticket that this one corrects, nor one that it replaced in turn.
-        ~and_(
-            col(TicketRow.family_id) == bindparam("family_id"),
-            or_(
-                col(TicketRow.id).is_not_distinct_from(bindparam("corrects_ticket_id")),
-                col(TicketRow.corrected_by_ticket_id).is_not(None),
-            ),
+_is_duplicate = exists().where(
+    IS_IN_COMPANY,
+    func.lower(TicketRow.ticket_number) == func.lower(bindparam("ticket_number")),
+    col(TicketRow.load_id).is_not_distinct_from(bindparam("load_id")),
+    col(TicketRow.status) != "rejected",
+    col(TicketRow.id) != bindparam("id"),
+    # Neither the ticket that this one corrects, nor one that it replaced in turn.
+    ~and_(
+        col(TicketRow.family_id) == bindparam("family_id"),
+        or_(
+            col(TicketRow.id).is_not_distinct_from(bindparam("corrects_ticket_id")),
+            col(TicketRow.corrected_by_ticket_id).is_not(None),
         ),
+    ),
+)
+_is_deleted = exists().where(
+    col(DeletedTicketRow.driver_id) == bindparam("driver_id"),
+    col(DeletedTicketRow.ticket_id) == bindparam("id"),
+)
+# One round trip for the checks that every record needs. It must start after the locks are held.
+SELECT_RECORD_CHECKS = Query(
+    select(
+        _is_deleted.label("is_deleted"),
+        EVER_ASSIGNED_LOAD_NUMBER.label("load_number"),
+        _is_duplicate.label("is_duplicate"),
     )
-    .limit(1)
 )
 INSERT_TICKET = Query(
     insert(TicketRow)
@@ -87,12 +95,6 @@ COMPLETE_TICKET = Query(
 DELETE_TICKET = Query(delete(TicketRow).where(IS_TICKET))
 INSERT_DELETION = Query(
     insert(DeletedTicketRow).values(bind_columns("driver_id", "ticket_id")).on_conflict_do_nothing()
-)
-SELECT_DELETION = Query(
-    select(DeletedTicketRow.ticket_id).where(
-        DeletedTicketRow.driver_id == bindparam("driver_id"),
-        DeletedTicketRow.ticket_id == bindparam("ticket_id"),
-    )
 )
 INSERT_PHOTO = Query(insert(TicketPhotoRow).values(bind_columns("ticket_id", "key", "file_path")))
 DELETE_OTHER_PHOTOS = Query(
@@ -148,18 +150,22 @@ async def _validate_record(
         "driver_id": driver_id,
         "family_id": body.id,
         "missing_photo_keys": body.photo_keys,
-        "load_number": await loads.get_load_number(connection, company_id, driver_id, body.load_id),
     }
     if body.corrects_ticket_id:
         original = await history.fetch_complete(connection, driver_id, body.corrects_ticket_id)
         values["family_id"] = original["family_id"]
+    checks = await SELECT_RECORD_CHECKS.fetch_one(connection, **values)
+    if checks["is_deleted"]:
+        raise errors.NotFoundError(f"The driver deleted the ticket with the id {body.id}.")
+    if body.load_id and checks["load_number"] is None:
+        raise errors.NotFoundError(f"The driver has no load with the id {body.load_id}.")
     if body.digital and not await companies.get_digital_flag_at(
         connection, company_id, body.captured_at
     ):
         raise errors.DigitalTicketsDisabledError
-    if not body.confirm_duplicate and await SELECT_DUPLICATE.fetch_optional(connection, **values):
+    if checks["is_duplicate"] and not body.confirm_duplicate:
         raise errors.PossibleDuplicateError
-    return values
+    return values | {"load_number": checks["load_number"]}
 
 
 async def _revise_ticket(
@@ -180,10 +186,6 @@ async def save_record(
     await LOCK_ID_AND_NUMBER.execute(connection, id_key=str(body.id), number_key=number_key)
     stored = await _lock_ticket(connection, session.driver_id, body.id)
     if stored is None:
-        if await SELECT_DELETION.fetch_optional(
-            connection, driver_id=session.driver_id, ticket_id=body.id
-        ):
-            raise errors.NotFoundError(f"The driver deleted the ticket with the id {body.id}.")
         values = await _validate_record(connection, session, body)
         ticket = await INSERT_TICKET.fetch_one(connection, **values)
         return UploadResult(await _complete_if_ready(connection, ticket), [], is_new=True)
