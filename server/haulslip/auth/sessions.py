@@ -1,7 +1,9 @@
 """Sessions and their tokens. A token names a session row, which every request reads."""
 
+import time
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
+from functools import lru_cache
 from uuid import UUID
 
 import jwt
@@ -19,6 +21,8 @@ from haulslip.live.events import publish_event
 
 TOKEN_LIFETIME = timedelta(days=90)
 TOKEN_ALGORITHM = "HS256"
+# A sync or an upload is a burst of requests with one token.
+VERIFIED_TOKEN_CACHE_SIZE = 4096
 IS_SESSION = col(SessionRow.id) == bindparam("session_id")
 
 SELECT_SESSION = Query(
@@ -61,13 +65,22 @@ def _encode_token(settings: Settings, session_id: UUID, expires_at: datetime) ->
     return jwt.encode(claims, settings.jwt_secret.get_secret_value(), TOKEN_ALGORITHM)
 
 
-async def authenticate_token(executor: Executor, settings: Settings, token: str) -> DriverSession:
-    secret = settings.jwt_secret.get_secret_value()
+@lru_cache(maxsize=VERIFIED_TOKEN_CACHE_SIZE)
+def _verify_token(token: str, secret: str) -> tuple[UUID, int]:
+    """Return the session id and the expiry timestamp. Only a valid signature is cached."""
     try:
         claims = jwt.decode(token, secret, [TOKEN_ALGORITHM], {"require": ["exp", "sid"]})
     except (jwt.InvalidTokenError, UnicodeError, RecursionError):
         raise InvalidTokenError from None
-    return await authorize_session(executor, UUID(claims["sid"]))
+    return UUID(claims["sid"]), claims["exp"]
+
+
+async def authenticate_token(executor: Executor, settings: Settings, token: str) -> DriverSession:
+    session_id, expiry_timestamp = _verify_token(token, settings.jwt_secret.get_secret_value())
+    # The token may have expired since it was cached.
+    if expiry_timestamp <= time.time():
+        raise InvalidTokenError
+    return await authorize_session(executor, session_id)
 
 
 async def authorize_session(executor: Executor, session_id: UUID) -> DriverSession:

@@ -1,8 +1,10 @@
 from datetime import UTC, datetime, timedelta
+from types import SimpleNamespace
 
 import jwt
 import pytest
 
+from haulslip.auth import sessions
 from haulslip.auth.jobs import purge_expired_credentials
 from haulslip.companies.service import set_active
 from tests.support.clients import Client, get_error, get_invalid_fields, read_json
@@ -44,6 +46,14 @@ async def test_expired_token_is_refused(driver, setting_values):
     token = jwt.encode(read_claims(driver.token) | {"exp": 1}, setting_values["jwt_secret"])
 
     assert get_error(await get_profile_with(driver, token)) == (401, "invalid_token")
+
+
+async def test_token_that_expires_after_its_first_use_is_refused(driver, monkeypatch):
+    await driver.get_json("/me")
+    expiry_timestamp = read_claims(driver.token)["exp"]
+    monkeypatch.setattr(sessions, "time", SimpleNamespace(time=lambda: expiry_timestamp))
+
+    assert get_error(await driver.get("/me")) == (401, "invalid_token")
 
 
 @pytest.mark.parametrize(("key", "algorithm"), [("k" * 32, "HS256"), (None, "none")])
