@@ -94,6 +94,8 @@ def create_pool(database_url: str, max_size: int) -> Pool:
         max_size=max_size,
         timeout=CONNECT_TIMEOUT_SECONDS,
         command_timeout=COMMAND_TIMEOUT_SECONDS,
+        # In a zone with daylight saving time, an interval's day would not always be 24 hours.
+        server_settings={"TimeZone": "UTC"},
         init=_register_json_codec,
         reset=_skip_session_reset,
     )

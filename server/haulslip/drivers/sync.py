@@ -91,14 +91,11 @@ async def fetch_sync_page(
     page: SyncPageParameters,
     list_query: PageQuery,
     changes_query: Query,
-    **list_parameters: object,
 ) -> SyncPage:
     """Return a page of `changes_query` if `page.since` is set, else of `list_query`."""
     latest_cursor = state.encode_latest_position()
     if page.since is None:
-        rows, next_cursor = await list_query.fetch_page(
-            executor, page, driver_id=state.driver_id, **list_parameters
-        )
+        rows, next_cursor = await list_query.fetch_page(executor, page, driver_id=state.driver_id)
         return SyncPage(rows, next_cursor, latest_cursor, has_more_changes=False)
     if page.model_dump(exclude={"since", "limit"}, exclude_none=True):
         raise ValidationFailedError({"since": "cannot be combined with cursor or a filter"})

@@ -1,9 +1,9 @@
 """A driver's reads of their own tickets."""
 
-import re
 from uuid import UUID
 
 from sqlalchemy import bindparam, func, or_
+from sqlalchemy.orm import aliased
 from sqlmodel import col, select
 
 from haulslip.database import Executor, Query, Row
@@ -14,25 +14,27 @@ from haulslip.tickets.conditions import HAS_DRIVER, HAS_LOAD, HAS_STATUS, IS_COM
 from haulslip.tickets.models import TicketRow
 from haulslip.tickets.schemas import HistoryFilter, Ticket, TicketPage
 
-MIN_TRIGRAM_TEXT_LENGTH = 3
+FILTERS = {"status": HAS_STATUS, "load_id": HAS_LOAD}
 
-_short_text = func.lower(bindparam("short_search_text"))
 _select_complete = select(TicketRow).where(HAS_DRIVER, IS_COMPLETE)
+_indexed = aliased(TicketRow, name="indexed")
+_search_text = func.lower(bindparam("search_text"))
 
-LIST_TICKETS = PageQuery(
-    _select_complete,
-    col(TicketRow.captured_at),
-    col(TicketRow.id),
-    status=HAS_STATUS,
-    load_id=HAS_LOAD,
-    search_pattern=or_(
-        col(TicketRow.ticket_number).ilike(bindparam("search_pattern")),
-        col(TicketRow.load_number).ilike(bindparam("search_pattern")),
+LIST_TICKETS = PageQuery(_select_complete, col(TicketRow.captured_at), col(TicketRow.id), **FILTERS)
+# The self-join lets PostgreSQL match the text in ix_tickets_history and read only matching rows.
+# A trigram index is slower: it reads the entries of all drivers for a common prefix.
+SEARCH_TICKETS = PageQuery(
+    _select_complete.join(_indexed, col(_indexed.id) == TicketRow.id).where(
+        col(_indexed.driver_id) == bindparam("driver_id"),
+        col(_indexed.submitted_at).is_not(None),
+        or_(
+            func.strpos(func.lower(_indexed.ticket_number), _search_text) > 0,
+            func.strpos(func.lower(_indexed.load_number), _search_text) > 0,
+        ),
     ),
-    short_search_text=or_(
-        func.strpos(func.lower(TicketRow.ticket_number), _short_text) > 0,
-        func.strpos(func.lower(TicketRow.load_number), _short_text) > 0,
-    ),
+    col(_indexed.captured_at),
+    col(_indexed.id),
+    **FILTERS,
 )
 LIST_CHANGES = sync.build_changes_query(
     _select_complete, col(TicketRow.sync_version), col(TicketRow.id)
@@ -40,20 +42,11 @@ LIST_CHANGES = sync.build_changes_query(
 SELECT_TICKET = Query(select(TicketRow).where(HAS_DRIVER, IS_TICKET))
 
 
-def _build_search_parameters(search_text: str | None) -> dict[str, str | None]:
-    # ILIKE without a trigram would read the whole search index, so a short text avoids it.
-    if search_text is None or len(search_text) < MIN_TRIGRAM_TEXT_LENGTH:
-        return {"short_search_text": search_text}
-    return {"search_pattern": "%" + re.sub(r"[\\%_]", r"\\\g<0>", search_text) + "%"}
-
-
 async def list_tickets(
     executor: Executor, state: sync.SyncState, filters: HistoryFilter
 ) -> TicketPage:
-    search = _build_search_parameters(filters.search_text)
-    page = await sync.fetch_sync_page(
-        executor, state, filters, LIST_TICKETS, LIST_CHANGES, **search
-    )
+    list_query = LIST_TICKETS if filters.search_text is None else SEARCH_TICKETS
+    page = await sync.fetch_sync_page(executor, state, filters, list_query, LIST_CHANGES)
     return TicketPage(
         items=[Ticket.from_row(row) for row in page.rows],
         next_cursor=page.next_cursor,

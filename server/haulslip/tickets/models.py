@@ -1,6 +1,6 @@
 from datetime import datetime
 from decimal import Decimal
-from typing import Any, get_args
+from typing import get_args
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, Column, ForeignKeyConstraint, Index, Uuid, text
@@ -17,9 +17,8 @@ from haulslip.tables import (
 from haulslip.tickets.schemas import MAX_PHOTO_COUNT, TicketStatus
 
 
-def _define_partial_index(not_null_column: str, *columns: str, **options: Any) -> Index:
-    name = options.pop("name", None)
-    return Index(name, *columns, postgresql_where=text(f"{not_null_column} IS NOT NULL"), **options)
+def _define_partial_index(not_null_column: str, *columns: str) -> Index:
+    return Index(None, *columns, postgresql_where=text(f"{not_null_column} IS NOT NULL"))
 
 
 class TicketRow(Table, table=True):
@@ -65,26 +64,29 @@ class TicketRow(Table, table=True):
         Index("ix_tickets_ticket_number", "company_id", text("lower(ticket_number)")),
         Index("ix_tickets_incomplete", "updated_at", postgresql_where=text("submitted_at IS NULL")),
         _define_partial_index("submitted_at", "family_id"),
-        _define_partial_index("submitted_at", "driver_id", "captured_at", "id"),
+        # A search is an index-only scan, which needs each expression's column in the index too.
+        Index(
+            "ix_tickets_history",
+            *("driver_id", "captured_at", "id"),
+            *(text("lower(ticket_number)"), text("lower(load_number)")),
+            postgresql_include=["ticket_number", "load_number"],
+            postgresql_where=text("submitted_at IS NOT NULL"),
+        ),
         _define_partial_index("submitted_at", "driver_id", "status", "captured_at", "id"),
         _define_partial_index("submitted_at", "driver_id", "sync_version", "id"),
         _define_partial_index("submitted_at", "company_id", "captured_at", "id"),
         _define_partial_index("submitted_at", "company_id", "status", "captured_at", "id"),
         _define_partial_index("submitted_at", "load_id", "captured_at", "id"),
         _define_partial_index("reviewed_at", "company_id", "reviewed_at"),
+        Index(
+            "ix_tickets_review_delay",
+            "company_id",
+            text("(reviewed_at - captured_at)"),
+            postgresql_where=text("reviewed_at IS NOT NULL"),
+        ),
         # Deleting an incomplete ticket checks these two foreign keys.
         _define_partial_index("corrects_ticket_id", "corrects_ticket_id"),
         _define_partial_index("corrected_by_ticket_id", "corrected_by_ticket_id"),
-        _define_partial_index(
-            "submitted_at",
-            "driver_id",
-            "ticket_number",
-            "load_number",
-            name="ix_tickets_search",
-            postgresql_using="gin",
-            postgresql_ops={"ticket_number": "gin_trgm_ops", "load_number": "gin_trgm_ops"},
-            postgresql_with={"fastupdate": "off"},
-        ),
     )
 
     id: UUID = Field(primary_key=True)

@@ -9,9 +9,6 @@ down_revision = None
 
 
 def upgrade() -> None:
-    # Both serve ix_tickets_search. They are trusted, so the database owner can create them.
-    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
-    op.execute("CREATE EXTENSION IF NOT EXISTS btree_gin")
     op.create_table(
         "companies",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
@@ -378,10 +375,17 @@ def upgrade() -> None:
         postgresql_where=sa.text("corrects_ticket_id IS NOT NULL"),
     )
     op.create_index(
-        op.f("ix_tickets_driver_id_captured_at_id"),
+        "ix_tickets_history",
         "tickets",
-        ["driver_id", "captured_at", "id"],
+        [
+            "driver_id",
+            "captured_at",
+            "id",
+            sa.literal_column("lower(ticket_number)"),
+            sa.literal_column("lower(load_number)"),
+        ],
         unique=False,
+        postgresql_include=["ticket_number", "load_number"],
         postgresql_where=sa.text("submitted_at IS NOT NULL"),
     )
     op.create_index(
@@ -413,21 +417,18 @@ def upgrade() -> None:
         postgresql_where=sa.text("submitted_at IS NULL"),
     )
     op.create_index(
+        "ix_tickets_review_delay",
+        "tickets",
+        ["company_id", sa.literal_column("(reviewed_at - captured_at)")],
+        unique=False,
+        postgresql_where=sa.text("reviewed_at IS NOT NULL"),
+    )
+    op.create_index(
         op.f("ix_tickets_load_id_captured_at_id"),
         "tickets",
         ["load_id", "captured_at", "id"],
         unique=False,
         postgresql_where=sa.text("submitted_at IS NOT NULL"),
-    )
-    op.create_index(
-        "ix_tickets_search",
-        "tickets",
-        ["driver_id", "ticket_number", "load_number"],
-        unique=False,
-        postgresql_where=sa.text("submitted_at IS NOT NULL"),
-        postgresql_using="gin",
-        postgresql_ops={"ticket_number": "gin_trgm_ops", "load_number": "gin_trgm_ops"},
-        postgresql_with={"fastupdate": "off"},
     )
     op.create_index(
         "ix_tickets_ticket_number",

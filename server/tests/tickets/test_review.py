@@ -1,3 +1,5 @@
+from datetime import datetime, timedelta
+
 import pytest
 
 from tests.support.clients import get_error, get_ids, get_invalid_fields
@@ -103,3 +105,17 @@ async def test_empty_filter_is_refused(dispatch, name):
     response = await dispatch.get("/dispatch/tickets.csv", **{name: ""})
 
     assert get_invalid_fields(response) == [name]
+
+
+@pytest.mark.parametrize("day_offset", [-400, 400])
+async def test_review_range_lists_a_ticket_whatever_its_capture_time(dispatch, driver, day_offset):
+    await dispatch.approve_ticket(await driver.submit_ticket())
+    ticket = await driver.submit_ticket(capturedAt=format_time_from_now(days=day_offset))
+    reviewed_at = (await dispatch.approve_ticket(ticket))["reviewedAt"]
+    next_microsecond = datetime.fromisoformat(reviewed_at) + timedelta(microseconds=1)
+
+    items = await dispatch.get_items(
+        PATH, reviewedFrom=reviewed_at, reviewedTo=next_microsecond.isoformat()
+    )
+
+    assert get_ids(items) == [ticket["id"]]
