@@ -36,8 +36,9 @@ ROUND_TIMEOUT_SECONDS = 4 * WAIT_TIMEOUT_SECONDS
 CUT_PROBABILITY = 0.2
 MAX_HTTP_RESPONSE_CUT_OFFSET = 800
 MAX_DATABASE_CUT_OFFSET = 60_000
-# On a busy machine, the supervisor must not take a slow start for a hang.
-SUPERVISOR_OPTIONS = ("--workers", str(WORKER_COUNT), "--timeout-worker-healthcheck", "60")
+# The supervisor kills a worker that is slower than this timeout, and waits as long for a worker
+# that dies during a health check. So it is above the default, and below WAIT_TIMEOUT_SECONDS.
+SUPERVISOR_OPTIONS = ("--workers", str(WORKER_COUNT), "--timeout-worker-healthcheck", "12")
 
 
 def choose_http_limits(generator):
