@@ -17,6 +17,11 @@ def read_json(response):
     return response.json()
 
 
+def read_csv_rows(response):
+    assert response.is_success, response.text
+    return list(csv.DictReader(io.StringIO(response.content.decode("utf-8-sig"), newline="")))
+
+
 def get_error(response):
     return response.status_code, response.json()["code"]
 
@@ -177,6 +182,4 @@ class DispatchClient(Client):
         return read_json(await self.post(path, {"reason": reason}))
 
     async def export_rows(self, **params):
-        response = await self.get("/dispatch/tickets.csv", **params)
-        assert response.is_success, response.text
-        return list(csv.DictReader(io.StringIO(response.content.decode("utf-8-sig"), newline="")))
+        return read_csv_rows(await self.get("/dispatch/tickets.csv", **params))

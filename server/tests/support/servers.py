@@ -59,6 +59,11 @@ async def run_module(*arguments, **setting_values):
     return process.returncode, output.decode()
 
 
+async def migrate_database(database_url, revision="head"):
+    exit_code, output = await run_module("alembic", "upgrade", revision, database_url=database_url)
+    assert exit_code == 0, output
+
+
 async def stop_process(process):
     if process.returncode is None:
         process.terminate()
