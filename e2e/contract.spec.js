@@ -158,6 +158,14 @@ for (const target of Object.keys(CONNECTORS)) {
       await expectRefusal(client.postPhoto(ticket, ticket.photoKeys[0]), 404, 'not_found');
     });
 
+    test('a record that arrives after its deletion is refused', async ({ client }) => {
+      const ticket = buildTicket();
+      const deletion = client.api.tickets.deleteTicket(client.context, ticket.id);
+      await expectRefusal(deletion, 404, 'not_found');
+
+      await expectRefusal(client.postTicket(ticket), 404, 'not_found');
+    });
+
     test('a complete ticket cannot be deleted', async ({ client }) => {
       const ticket = await client.submitTicket(buildTicket());
 

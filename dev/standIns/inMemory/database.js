@@ -31,6 +31,7 @@ export function createDatabase() {
     loads: new Map(),
     loadRemovals: new Map(),
     tickets: new Map(),
+    deletedTicketIds: new Set(),
     photos: new Map(),
     messages: new Map(),
     resetCodes: new Map(),

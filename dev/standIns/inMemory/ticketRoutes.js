@@ -67,6 +67,9 @@ function postTicket(database, { driver, body: { confirmDuplicate, ...fields }, s
   if (existing && isComplete(existing)) {
     throw new HttpError(409, 'ticket_already_submitted');
   }
+  if (database.deletedTicketIds.has(ticket.id)) {
+    throw new HttpError(404, 'not_found');
+  }
   if (ticket.digital && !database.company.digitalTicketsEnabled) {
     throw new HttpError(422, 'digital_tickets_disabled');
   }
@@ -94,6 +97,7 @@ function postPhoto(database, { driver, id, body: { fileName, bytes } }) {
 }
 
 function deleteTicket(database, { driver, id }) {
+  database.deletedTicketIds.add(id);
   const ticket = getOwnRow(database.tickets, id, driver);
   if (isComplete(ticket)) {
     throw new HttpError(409, 'ticket_already_submitted');
