@@ -12,9 +12,8 @@ import { spawnExpo } from '../../dev/expoCli';
 import { drawScaleTicketPhoto } from '../../dev/seed/scaleTicketPhoto';
 import { APP_ORIGIN, publishEnvironment } from './environment';
 
-/** A development bundle, because only that prints React's warnings. */
-async function exportWebBundle({ apiPort, bundleDirectory }) {
-  const args = ['--platform', 'web', '--dev', '--no-minify', '--output-dir', bundleDirectory];
+async function exportWebBundle({ apiPort, bundleDirectory, exportArgs }) {
+  const args = ['--platform', 'web', ...exportArgs, '--output-dir', bundleDirectory];
   const expoProcess = spawnExpo('export', args, {
     apiPort,
     // Otherwise the CLI downloads its desktop debugger.
@@ -27,7 +26,7 @@ async function exportWebBundle({ apiPort, bundleDirectory }) {
   }
 }
 
-async function startEnvironment({ outputDirectory, addCleanup }) {
+async function startEnvironment({ outputDirectory, addCleanup, exportArgs, appApiPort }) {
   const directory = fs.mkdtempSync(path.join(os.tmpdir(), 'haulslip-e2e-'));
   addCleanup(() => fs.rmSync(directory, { recursive: true }));
 
@@ -60,13 +59,16 @@ async function startEnvironment({ outputDirectory, addCleanup }) {
   const cameraImagePath = path.join(directory, 'camera.mjpeg');
   fs.writeFileSync(cameraImagePath, await drawScaleTicketPhoto());
   const bundleDirectory = path.join(directory, 'web');
-  await exportWebBundle({ apiPort, bundleDirectory });
+  await exportWebBundle({ apiPort: appApiPort ?? apiPort, bundleDirectory, exportArgs });
 
   publishEnvironment({ apiBaseUrl, settings, bundleDirectory, cameraImagePath, mailLogPath });
 }
 
-/** Starts the real server on a temporary database and builds the app. Returns the teardown. */
-export default async function setUpEnvironment(config) {
+/**
+ * Starts the real server on a temporary database and builds the app. Returns the teardown.
+ * `exportArgs` go to `expo export`. With `appApiPort`, the app calls that port instead of the API's.
+ */
+export async function setUpEnvironment(config, { exportArgs, appApiPort }) {
   const cleanups = [];
 
   async function tearDownEnvironment() {
@@ -79,10 +81,17 @@ export default async function setUpEnvironment(config) {
     await startEnvironment({
       outputDirectory: config.projects[0].outputDir,
       addCleanup: (runCleanup) => cleanups.unshift(runCleanup),
+      exportArgs,
+      appApiPort,
     });
   } catch (error) {
     await tearDownEnvironment();
     throw error;
   }
   return tearDownEnvironment;
+}
+
+/** A development bundle, because only that prints React's warnings. */
+export default function setUpTests(config) {
+  return setUpEnvironment(config, { exportArgs: ['--dev', '--no-minify'] });
 }
