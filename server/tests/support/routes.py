@@ -46,3 +46,26 @@ def get_parameters(method, path, location):
     """Return the schemas of the route's "path" or "query" parameters, by name."""
     parameters = OPERATIONS[method, path].get("parameters", [])
     return {item["name"]: item["schema"] for item in parameters if item["in"] == location}
+
+
+def list_id_names(schemas_by_name):
+    """Return the names of the fields or parameters that refer to another resource."""
+    return [
+        name
+        for name, schema in schemas_by_name.items()
+        if name != "id" and schema.get("anyOf", [schema])[0].get("format") == "uuid"
+    ]
+
+
+async def create_resources(dispatch, driver):
+    """Return a real id for each parameter name. A route with a new name fails until it is here."""
+    load = await dispatch.create_load(driver)
+    ticket = await dispatch.approve_ticket(await driver.submit_ticket(loadId=load["id"]))
+    return {
+        "driver_id": driver.id,
+        "load_id": load["id"],
+        "ticket_id": ticket["id"],
+        "corrects_ticket_id": ticket["id"],
+        "key": ticket["photoKeys"][0],
+        "message_id": (await dispatch.send_message(driver))["id"],
+    }
