@@ -2,7 +2,7 @@
 
 import json
 from collections.abc import AsyncIterator, Iterator, Mapping, Sequence
-from contextlib import asynccontextmanager, contextmanager
+from contextlib import asynccontextmanager, contextmanager, suppress
 from typing import Any, TypeAlias
 
 import asyncpg
@@ -12,6 +12,8 @@ from sqlalchemy.sql.compiler import SQLCompiler
 
 CONNECT_TIMEOUT_SECONDS = 5
 COMMAND_TIMEOUT_SECONDS = 30
+MAX_QUERIES_PER_CONNECTION = 50_000
+MAX_IDLE_SECONDS = 300
 DRIVER_URL = "postgresql+asyncpg://"
 DIALECT = create_async_engine(DRIVER_URL).dialect
 
@@ -86,12 +88,31 @@ async def _skip_session_reset(connection: Connection) -> None:
     """Save asyncpg's reset round trip: no statement here leaves session state behind."""
 
 
+class _RecoveringPool(asyncpg.Pool):  # type: ignore[misc]
+    """Frees the slot of a connection that asyncpg aborted, which asyncpg 0.31 keeps forever.
+
+    That happens when a query starts between PostgreSQL's shutdown notice and its disconnect.
+    """
+
+    async def release(self, connection: Connection, **options: Any) -> None:
+        # InterfaceError: the connection was lost, and the pool has already freed its slot.
+        with suppress(asyncpg.InterfaceError):
+            if connection.is_closed():
+                connection.terminate()
+        await super().release(connection, **options)
+
+
 def create_pool(database_url: str, max_size: int) -> Pool:
     """Return a pool that connects on demand, so that a worker starts during an outage."""
-    return asyncpg.create_pool(
+    return _RecoveringPool(
         database_url,
         min_size=0,
         max_size=max_size,
+        max_queries=MAX_QUERIES_PER_CONNECTION,
+        max_inactive_connection_lifetime=MAX_IDLE_SECONDS,
+        loop=None,
+        connection_class=asyncpg.Connection,
+        record_class=asyncpg.Record,
         timeout=CONNECT_TIMEOUT_SECONDS,
         command_timeout=COMMAND_TIMEOUT_SECONDS,
         # In a zone with daylight saving time, an interval's day would not always be 24 hours.

@@ -5,17 +5,18 @@ import errno
 import os
 from unittest.mock import Mock
 
+import asyncpg
 import httpx2
 import pytest
 
 from haulslip.config import Settings
-from haulslip.database import begin_transaction
+from haulslip.database import begin_transaction, create_pool
 from tests.support.clients import get_error, receive_type
 from tests.support.databases import build_proxied_url, open_postgresql_stream
 from tests.support.factories import build_photo, build_ticket
 from tests.support.proxy import run_proxy
 from tests.support.servers import run_server
-from tests.support.waiting import wait_for_blocked_queries, wait_until
+from tests.support.waiting import WAIT_TIMEOUT_SECONDS, wait_for_blocked_queries, wait_until
 
 UNAVAILABLE = (503, "service_unavailable")
 POOL_SIZE = 4
@@ -85,6 +86,25 @@ async def test_outage_inside_every_pooled_transaction_frees_the_pool(client, dat
 
     for ticket in tickets:
         assert (await client.send_photo(ticket)).json()["status"] == "submitted"
+
+
+async def test_shutdown_notice_on_an_idle_connection_costs_no_pool_slot(
+    database_url, database_proxy, pool
+):
+    """In a restart, PostgreSQL sends an error to each connection, and closes it afterwards."""
+    proxied_pool = await create_pool(build_proxied_url(database_url, database_proxy.port), 1)
+    backend_pid = await proxied_pool.fetchval("SELECT pg_backend_pid()")
+    database_proxy.may_forward_close.clear()
+    timeout_ms = WAIT_TIMEOUT_SECONDS * 1000
+    await pool.execute("SELECT pg_terminate_backend($1, $2)", backend_pid, timeout_ms)
+    # The notice passes the proxy during this round trip.
+    await pool.execute("SELECT 1")
+
+    with pytest.raises(asyncpg.InternalClientError):
+        await proxied_pool.fetchval("SELECT 1")
+
+    assert await asyncio.wait_for(proxied_pool.fetchval("SELECT 1"), WAIT_TIMEOUT_SECONDS) == 1
+    await proxied_pool.close()
 
 
 async def test_photo_whose_commit_reply_is_lost_keeps_its_file(

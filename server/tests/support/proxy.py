@@ -16,12 +16,16 @@ class TcpProxy:
         self.port = None
         self.choose_limits = choose_limits
         self.fault_counts = Counter()
+        # While this is cleared, the client does not learn that the upstream side has closed.
+        self.may_forward_close = asyncio.Event()
+        self.may_forward_close.set()
         self._open_upstream = open_upstream
         self._is_accepting = True
         self._writers = set()
 
     def start_outage(self):
         self._is_accepting = False
+        self.may_forward_close.set()
         for writer in self._writers:
             writer.transport.abort()
 
@@ -57,6 +61,7 @@ class TcpProxy:
             )
             tasks = [asyncio.create_task(copy) for copy in copies]
             await asyncio.wait(tasks, return_when=asyncio.FIRST_COMPLETED)
+            await self.may_forward_close.wait()
         finally:
             for task in tasks:
                 task.cancel()
