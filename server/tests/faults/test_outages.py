@@ -102,6 +102,7 @@ async def test_shutdown_notice_on_an_idle_connection_costs_no_pool_slot(
 
     with pytest.raises(asyncpg.InternalClientError):
         await proxied_pool.fetchval("SELECT 1")
+    database_proxy.may_forward_close.set()
 
     assert await asyncio.wait_for(proxied_pool.fetchval("SELECT 1"), WAIT_TIMEOUT_SECONDS) == 1
     await proxied_pool.close()
