@@ -119,3 +119,16 @@ async def test_review_range_lists_a_ticket_whatever_its_capture_time(dispatch, d
     )
 
     assert get_ids(items) == [ticket["id"]]
+
+
+async def test_review_range_has_tickets_from_phones_with_an_incorrect_clock(dispatch, driver):
+    times = ["9000-01-01T00:00:00Z", format_time_from_now(), "1900-01-01T00:00:00Z"]
+    tickets = [await driver.submit_ticket(capturedAt=time) for time in times]
+    for ticket in tickets:
+        await dispatch.approve_ticket(ticket)
+
+    items = await dispatch.get_items(
+        PATH, reviewedFrom=format_time_from_now(hours=-1), reviewedTo=format_time_from_now(hours=1)
+    )
+
+    assert get_ids(items) == get_ids(tickets)
