@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect } from 'react';
+import { useCallback, useDeferredValue, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -13,6 +13,8 @@ import { selectIsOnline } from '../../../store/sync/selectors';
 import { fetchOlderTickets } from '../../../store/tickets/commands';
 import { selectTicketsForLoad } from '../../../store/tickets/selectors';
 import { SPACING } from '../../../theme';
+
+const INITIAL_ROW_COUNT = 4;
 
 function HauledProgress({ load, tickets }) {
   const hauledQuantity = getHauledQuantity(load, tickets);
@@ -36,6 +38,8 @@ export function LoadTickets({ load, isRemoved }) {
   const navigation = useNavigation();
   const isOnline = useSelector(selectIsOnline);
   const tickets = useSelector((state) => selectTicketsForLoad(state, load.id));
+  // The list is not virtualized, so the screen opens with the first rows and the rest follow.
+  const listedTickets = useDeferredValue(tickets, tickets.slice(0, INITIAL_ROW_COUNT));
 
   // Each page raises the count and so requests the next, until the store has them all.
   useEffect(() => {
@@ -59,7 +63,7 @@ export function LoadTickets({ load, isRemoved }) {
         style={styles.heading}
       />
       <HauledProgress load={load} tickets={tickets} />
-      {tickets.map((ticket) => (
+      {listedTickets.map((ticket) => (
         <TicketRow key={ticket.id} ticket={ticket} showsLoadNumber={false} onPress={openTicket} />
       ))}
       {tickets.length === 0 && (
