@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 
 import { photoFiles } from './photoFiles';
 
@@ -84,6 +84,24 @@ test("getUploadPart returns React Native's form part for a file", async () => {
     name: 'key.jpg',
     type: 'image/jpeg',
   });
+});
+
+test('a photo survives a purge of the cache directory', async () => {
+  await saveJpeg('a.jpg');
+
+  Paths.cache.list().forEach((entry) => entry.delete());
+
+  expect(await photoFiles.hasPhoto('a.jpg')).toBe(true);
+});
+
+test('getUploadPart follows a change of the document directory path', async () => {
+  await saveJpeg('a.jpg');
+  const movedDirectory = new Directory('file:///updated-container/Documents/');
+  jest.spyOn(Paths, 'document', 'get').mockReturnValue(movedDirectory);
+
+  const { uri } = await photoFiles.getUploadPart('a.jpg', 'key.jpg');
+
+  expect(uri).toBe('file:///updated-container/Documents/ticket-photos/a.jpg');
 });
 
 test('downloadPhoto sends the headers and stores the body', async () => {
