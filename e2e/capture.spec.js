@@ -16,7 +16,7 @@ test('check 7: a digital ticket is offered and accepted only once it is enabled'
   await company.runDispatcher('digital', 'on');
   await digitalSwitch.click();
   await app.pressButton('Remove photo 1');
-  await app.pressButton('Remove Photo');
+  await app.pressButton('Remove photo');
   await page.getByRole('checkbox', { name: 'I confirm' }).click();
   await app.fillTicketForm({ ticketNumber: 'D-1', signatureName: 'Marisol Ortega' });
   await app.submitTicketForm();

@@ -53,7 +53,7 @@ function ToastMessage({ toast }) {
   return (
     <Animated.View style={[styles.toast, toastColors, slideStyle]}>
       <View accessible role="alert" style={styles.message}>
-        <Icon name={icon} size={22} color={content} />
+        <Icon isInline name={icon} size={22} color={content} />
         <ThemedText variant="bodyStrong" color={content} style={styles.text}>
           {text}
         </ThemedText>
@@ -98,9 +98,18 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   anchor: { width: '100%', maxWidth: 480 },
-  toast: { minHeight: SIZES.control, flexDirection: 'row', borderRadius: RADII.button },
+  toast: {
+    minHeight: SIZES.control,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    borderRadius: RADII.button,
+  },
+  // Undo moves below a message that needs the width.
   message: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: '58%',
+    minHeight: SIZES.control,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
@@ -108,5 +117,9 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   text: { flex: 1 },
-  undoButton: { justifyContent: 'center', paddingHorizontal: SPACING.lg },
+  undoButton: {
+    minHeight: SIZES.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.lg,
+  },
 });

@@ -2,6 +2,7 @@ export { useAnnouncement } from './useAnnouncement';
 export { useCommand } from './useCommand';
 export { useDayStartMs, useMinuteStartMs } from './useCurrentTime';
 export { useIsLargeText } from './useIsLargeText';
+export { useIsNarrowLayout } from './useIsNarrowLayout';
 export { useIsWideLayout } from './useIsWideLayout';
 export { useServices } from './useServices';
 export { useTabBarClearance } from './useTabBarClearance';

@@ -68,10 +68,7 @@ function HistoryTabButton(props) {
   return <TabButton unsentCount={totalCount} needsAction={needsActionCount > 0} {...props} />;
 }
 
-/**
- * Floats over the screen.
- * On a tablet it keeps to the list pane, or to the centered column of Settings.
- */
+/** Floats over the screen, or over the list pane of a tablet. */
 export function MainTabBar({ state, navigation, insets }) {
   const colors = useColors();
   const listPaneWidth = useListPaneWidth();
@@ -90,7 +87,6 @@ export function MainTabBar({ state, navigation, insets }) {
     }
   }
 
-  const hasListPane = state.routes[state.index].name !== ROUTES.SETTINGS;
   const barStyle = {
     width: listPaneWidth - 2 * BAR_MARGIN,
     backgroundColor: colors.surface,
@@ -102,10 +98,7 @@ export function MainTabBar({ state, navigation, insets }) {
       onLayout={handleLayout}
       style={[
         styles.anchor,
-        {
-          width: hasListPane ? listPaneWidth : '100%',
-          paddingBottom: Math.max(insets.bottom, SPACING.lg),
-        },
+        { width: listPaneWidth, paddingBottom: Math.max(insets.bottom, SPACING.lg) },
       ]}
     >
       <View style={[styles.backdrop, { backgroundColor: colors.background }]} />

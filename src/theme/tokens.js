@@ -43,6 +43,7 @@ export const LIGHT_COLORS = {
   onError: '#FFFFFF',
   errorContainer: '#FBE9EB',
   neutralContainer: '#ECEEF3',
+  progressTrack: 'rgba(33, 62, 167, 0.14)',
   inverseSurface: '#171C30',
   onInverseSurface: '#F2F4F8',
   inversePrimary: '#9DB2FF',
@@ -71,6 +72,7 @@ export const DARK_COLORS = {
   onError: '#3D181D',
   errorContainer: '#3D181D',
   neutralContainer: '#252C39',
+  progressTrack: 'rgba(157, 178, 255, 0.18)',
   inverseSurface: '#F2F4F8',
   onInverseSurface: '#171C30',
   inversePrimary: '#213EA7',
@@ -118,6 +120,7 @@ export const RADII = { input: 14, button: 16, card: 18, sheet: 28, full: 999 };
 export const SIZES = {
   touchTarget: 48,
   control: 56,
+  regularLayoutMinWidth: 360,
   wideLayoutMinWidth: 768,
   contentMaxWidth: 640,
 };

@@ -138,6 +138,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
   },
   lineText: { maxWidth: '100%' },
   netWeight: { marginLeft: 'auto' },

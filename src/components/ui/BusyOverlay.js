@@ -25,7 +25,9 @@ function DelayedSpinner({ label }) {
       <View style={styles.center}>
         <Card accessible role="progressbar" aria-label={label} style={styles.card}>
           <ActivityIndicator aria-hidden size="large" color={colors.primary} />
-          <ThemedText variant="bodyStrong">{label}</ThemedText>
+          <ThemedText variant="bodyStrong" style={styles.label}>
+            {label}
+          </ThemedText>
         </Card>
       </View>
     </Spinner>
@@ -38,5 +40,6 @@ export function BusyOverlay({ isVisible, label }) {
 
 const styles = StyleSheet.create({
   center: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.xl },
+  label: { textAlign: 'center' },
   card: { alignItems: 'center', gap: SPACING.lg, padding: SPACING.xxl },
 });

@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { useIsLargeText } from '../../hooks';
 import { RADII, SIZES, SPACING, useColors } from '../../theme';
 import { CONTROL_VARIANTS, getControlStyle } from './controlVariants';
 import { Icon } from './Icon';
@@ -18,6 +19,8 @@ export function Button({
   ...pressableProps
 }) {
   const colors = useColors();
+  // Large text needs the whole width of the button.
+  const hasIcons = !useIsLargeText();
   const { content } = CONTROL_VARIANTS[variant];
   return (
     <PressableArea
@@ -28,7 +31,7 @@ export function Button({
       {...pressableProps}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[content]} />}
-      {!isBusy && icon && <Icon name={icon} color={content} />}
+      {hasIcons && !isBusy && icon && <Icon name={icon} color={content} />}
       <ThemedText
         variant={isCompact ? 'bodyStrong' : 'button'}
         color={content}
@@ -36,7 +39,7 @@ export function Button({
       >
         {label}
       </ThemedText>
-      {trailingIcon && <Icon name={trailingIcon} color={content} />}
+      {hasIcons && trailingIcon && <Icon name={trailingIcon} color={content} />}
     </PressableArea>
   );
 }

@@ -12,7 +12,7 @@ export function FieldError({ message }) {
   }
   return (
     <View role="alert" accessible style={styles.row}>
-      <Icon name="alert-circle" size={18} color="error" />
+      <Icon isInline name="alert-circle" size={18} color="error" />
       <ThemedText variant="caption" color="error" style={styles.message}>
         {message}
       </ThemedText>

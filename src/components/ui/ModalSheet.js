@@ -36,7 +36,8 @@ export function ModalSheet({
   if (!isOpen) {
     return null;
   }
-  const topInset = insets.top + SPACING.xl;
+  // A long sheet leaves enough of the scrim to press.
+  const topInset = insets.top + 2 * SIZES.touchTarget;
 
   return (
     <Modal

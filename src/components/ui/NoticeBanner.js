@@ -40,7 +40,7 @@ export function NoticeBanner({
       style={[styles.banner, { backgroundColor: colors[container] }, style]}
     >
       <View style={[styles.row, isCompact && styles.compactRow]}>
-        {icon && <Icon name={icon} size={22} color={content} />}
+        {icon && <Icon isInline name={icon} size={22} color={content} />}
         <View {...(isAlert && { role: 'alert', accessible: true })} style={styles.texts}>
           {Boolean(title) && (
             <ThemedText variant={isCompact ? 'captionStrong' : 'bodyStrong'} color={content}>

@@ -17,7 +17,7 @@ export function ProgressBar({ fraction, label, style }) {
   return (
     <View
       {...accessibilityProps}
-      style={[styles.track, { backgroundColor: colors.outlineVariant }, style]}
+      style={[styles.track, { backgroundColor: colors.progressTrack }, style]}
     >
       <View style={[styles.track, { width: `${percent}%`, backgroundColor: colors.focus }]} />
     </View>

@@ -28,7 +28,7 @@ export function TonalLabel({ tone, icon, label, style }) {
   const { content, container } = TONES[tone];
   return (
     <View style={[styles.container, { backgroundColor: colors[container] }, style]}>
-      <Icon name={icon} size={16} color={content} />
+      <Icon isInline name={icon} size={16} color={content} />
       <ThemedText variant="captionStrong" color={content} style={styles.label}>
         {label}
       </ThemedText>

@@ -6,7 +6,10 @@ export const settings = {
     synced: 'All tickets sent',
     queued: { one: '%{count} ticket queued', other: '%{count} tickets queued' },
     failed: { one: '%{count} ticket failed', other: '%{count} tickets failed' },
-    needsAction: { one: '%{count} ticket needs you', other: '%{count} tickets need you' },
+    needsAction: {
+      one: '%{count} ticket needs your attention',
+      other: '%{count} tickets need your attention',
+    },
     offline: 'You are offline',
     lastSynced: 'Last synced: %{time}',
     neverSynced: 'Not synced yet',

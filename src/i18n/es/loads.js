@@ -55,7 +55,7 @@ export const loads = {
     markLoaded: 'Marcar cargada',
     markDelivered: 'Marcar entregada',
     captureTicket: 'Capturar ticket',
-    waitingToSync: 'Pendiente de sincronizar',
+    waitingToSync: 'Por sincronizar',
     cancelledTitle: 'Cancelada por despacho',
     reassignedTitle: 'Reasignada a otro conductor',
     removedMessage: 'Ya no tiene que transportar esta carga.',

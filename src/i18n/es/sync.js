@@ -1,7 +1,7 @@
 export const sync = {
   queued: 'En cola',
-  markedLoaded: 'Marcada como cargada',
-  markedDelivered: 'Marcada como entregada',
+  markedLoaded: 'Camión cargado',
+  markedDelivered: 'Carga entregada',
   notificationChannel: 'Despacho y tickets',
   newMessages: '%{count} avisos nuevos de despacho',
   ticketFailed: 'No se envió el ticket %{ticketNumber}',

@@ -30,7 +30,6 @@ export const tickets = {
     offline: 'Mostrando tickets guardados',
     emptyTitle: 'Aún no hay tickets.',
     emptyMessage: 'Los tickets que capture aparecen aquí, con o sin señal.',
-    newTicket: 'Capturar ticket',
     emptyFilter: {
       queued: 'No hay tickets en cola',
       uploading: 'No hay tickets enviándose',
@@ -48,7 +47,7 @@ export const tickets = {
     failedTitle: 'No se pudieron obtener los tickets',
     olderFailed: 'No se pudieron obtener los tickets anteriores.',
     olderOffline: 'Conéctese para ver tickets anteriores.',
-    selectTitle: 'Seleccione un ticket',
+    selectTitle: 'Ningún ticket abierto',
     selectMessage: 'Aquí aparecen sus fotos, pesos y estado.',
   },
   detail: {

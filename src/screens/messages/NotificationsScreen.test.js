@@ -34,7 +34,7 @@ test('reports a failed first sync', async () => {
     backend.injectFault({ type: 'fail', route: 'GET /messages' }),
   );
 
-  expect(screen.getByText('Notifications did not load')).toBeVisible();
+  expect(screen.getByText('Could not get notifications')).toBeVisible();
 });
 
 test('lists the newest message first', async () => {

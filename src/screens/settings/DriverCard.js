@@ -9,8 +9,10 @@ import { selectCompany, selectDriver } from '../../store/auth/selectors';
 import { RADII, SIZES, useColors } from '../../theme';
 
 function getInitials(displayName) {
-  const words = displayName.trim().split(/\s+/).slice(0, 2);
-  return words.map(([firstCharacter = '']) => firstCharacter.toUpperCase()).join('');
+  const [firstWord, ...otherWords] = displayName.trim().split(/\s+/);
+  return [firstWord, ...otherWords.slice(-1)]
+    .map(([firstCharacter = '']) => firstCharacter.toUpperCase())
+    .join('');
 }
 
 export function DriverCard() {

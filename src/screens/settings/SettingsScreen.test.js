@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { setDeviceLocale } from '../../../test/deviceSettings';
+import { setDeviceLocale, setWindowSize, TABLET_SIZE } from '../../../test/deviceSettings';
 import { createEnvironment } from '../../../test/environment';
 import { renderAppWithPress } from '../../../test/ticketScreens';
 import { changeLoadStatus } from '../../store/loads/commands';
@@ -28,6 +28,14 @@ test('shows the driver, the company and the truck', async () => {
   expect(screen.getByText('Red Rock Hauling · Truck T-214')).toBeVisible();
 });
 
+test('abbreviates a long name to its first and last word', async () => {
+  const { backend, driver, perform } = await renderSettings();
+
+  await perform(() => backend.updateDriver(driver.id, { displayName: 'Ana de la Cruz' }));
+
+  expect(screen.getByText('AC', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
 test('omits the truck of a driver who has none', async () => {
   const { backend, driver, perform } = await renderSettings();
 
@@ -52,6 +60,16 @@ test('opens Change password', async () => {
   expect(screen.getByLabelText('Current password')).toBeVisible();
 });
 
+test('shows each section once on a tablet', async () => {
+  setWindowSize(TABLET_SIZE);
+
+  await renderSettings();
+
+  for (const name of ['Sync now', 'Change password', 'Sign out']) {
+    expect(screen.getByRole('button', { name })).toBeVisible();
+  }
+});
+
 describe('sync status', () => {
   test('shows the last success when nothing is queued', async () => {
     await renderSettings();
@@ -73,7 +91,7 @@ describe('sync status', () => {
     await queueTicket();
     expect(screen.getByText('1 ticket failed')).toBeVisible();
 
-    await press('button', '1 ticket needs you');
+    await press('button', '1 ticket needs your attention');
 
     expect(screen.getByRole('button', { name: /^Ticket T-100, Failed/ })).toBeVisible();
   });
@@ -191,6 +209,17 @@ describe('Sign out', () => {
     await press('button', 'Discard for good');
 
     expect(device.photoFiles.size).toBe(0);
+  });
+
+  test('can still keep the tickets at the second confirmation', async () => {
+    const { press, device } = await renderWithQueuedTicket();
+    await press('button', 'Sign out');
+    await press('button', 'Discard tickets');
+
+    await press('button', 'Keep tickets');
+
+    expect(querySignInButton()).toBeVisible();
+    expect(device.photoFiles.size).toBe(1);
   });
 
   test('with Cancel, keeps the session and the tickets', async () => {

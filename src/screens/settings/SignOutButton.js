@@ -42,6 +42,9 @@ export function SignOutButton({ style }) {
         actions: [createAction('settings.signOut.confirm', 'danger', () => confirmSignOut(false))],
       };
     }
+    const keepAction = createAction('settings.signOut.keep', 'primary', () =>
+      confirmSignOut(false),
+    );
     if (sheetStep === 'confirmDiscard') {
       return {
         title: translate('settings.signOut.discardTitle', { count }),
@@ -49,7 +52,7 @@ export function SignOutButton({ style }) {
         // The order differs from the first step, so that a double tap does not discard.
         actions: [
           createAction('settings.signOut.confirmDiscard', 'danger', () => confirmSignOut(true)),
-          createAction('common.back', 'outlined', () => setSheetStep('choose')),
+          keepAction,
         ],
       };
     }
@@ -57,7 +60,7 @@ export function SignOutButton({ style }) {
       title: translate('settings.signOut.queuedTitle', { count }),
       message: getMessage('settings.signOut.queuedMessage'),
       actions: [
-        createAction('settings.signOut.keep', 'primary', () => confirmSignOut(false)),
+        keepAction,
         createAction('settings.signOut.discard', 'danger', () => setSheetStep('confirmDiscard')),
       ],
     };

@@ -1,29 +1,21 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Card, GroupHeading, IconButton, ThemedText } from '../../../components/ui';
+import { Card, GroupHeading, IconButton, Separator, ThemedText } from '../../../components/ui';
 import { getPhoneUrl } from '../../../domain/phoneUrl';
 import { translate } from '../../../i18n';
-import { joinDetails } from '../../../i18n/format';
 import { SPACING } from '../../../theme';
 import { useExternalLink } from './useExternalLink';
 
-export function DispatchNotesCard({ load }) {
-  const { dispatchNote, contactNote, contactPhone } = load;
+function ContactRow({ contactNote, contactPhone }) {
   const openDialer = useExternalLink('loads.detail.noPhoneApp');
-  const contactText = joinDetails(contactNote, contactPhone);
   const phoneUrl = contactPhone ? getPhoneUrl(contactPhone) : null;
-  if (!dispatchNote && !contactText) {
-    return null;
-  }
-
   return (
-    <Card style={styles.card}>
-      <View style={styles.texts}>
-        <GroupHeading title={translate('loads.detail.fromDispatch')} />
-        {Boolean(dispatchNote) && <ThemedText selectable>{dispatchNote}</ThemedText>}
-        {Boolean(contactText) && (
+    <View style={styles.contact}>
+      <View style={styles.contactTexts}>
+        {Boolean(contactNote) && <ThemedText selectable>{contactNote}</ThemedText>}
+        {Boolean(contactPhone) && (
           <ThemedText selectable variant="caption" color="onSurfaceVariant">
-            {contactText}
+            {contactPhone}
           </ThemedText>
         )}
       </View>
@@ -35,11 +27,30 @@ export function DispatchNotesCard({ load }) {
           onPress={() => openDialer(phoneUrl)}
         />
       )}
+    </View>
+  );
+}
+
+export function DispatchNotesCard({ load: { dispatchNote, contactNote, contactPhone } }) {
+  const hasNote = Boolean(dispatchNote);
+  const hasContact = Boolean(contactNote || contactPhone);
+  if (!hasNote && !hasContact) {
+    return null;
+  }
+
+  return (
+    <Card style={styles.card}>
+      <GroupHeading title={translate('loads.detail.fromDispatch')} />
+      {hasNote && <ThemedText selectable>{dispatchNote}</ThemedText>}
+      {hasNote && hasContact && <Separator style={styles.separator} />}
+      {hasContact && <ContactRow contactNote={contactNote} contactPhone={contactPhone} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.md },
-  texts: { flex: 1, gap: SPACING.xs },
+  card: { gap: SPACING.xs },
+  separator: { marginVertical: SPACING.xs },
+  contact: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  contactTexts: { flex: 1 },
 });

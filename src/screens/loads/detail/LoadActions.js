@@ -11,6 +11,7 @@ import {
   useListPaneWidth,
 } from '../../../components/ui';
 import { getNextLoadStatus } from '../../../domain/loadProgress';
+import { useIsNarrowLayout } from '../../../hooks';
 import { translate } from '../../../i18n';
 import { ROUTES } from '../../../navigation/routeNames';
 import { changeLoadStatus } from '../../../store/loads/commands';
@@ -19,7 +20,6 @@ import { NavigateSheet } from './NavigateSheet';
 // Mark Delivered replaces Mark Loaded under the finger, so a double tap would do both.
 const DOUBLE_TAP_INTERVAL_MS = 700;
 const SINGLE_ROW_MIN_WIDTH = 700;
-const ICON_MIN_WIDTH = 360;
 
 const STATUS_ACTIONS = {
   loaded: { icon: 'cube', labelKey: 'loads.detail.markLoaded' },
@@ -63,7 +63,7 @@ export function LoadActions({ load, isRemoved, isFullScreen, routeEstimate }) {
   const { width } = useWindowDimensions();
   const listPaneWidth = useListPaneWidth();
   const isSingleRow = !isFullScreen && width - listPaneWidth >= SINGLE_ROW_MIN_WIDTH;
-  const hasIcons = width >= ICON_MIN_WIDTH;
+  const hasIcons = !useIsNarrowLayout();
   const nextStatus = !isRemoved && getNextLoadStatus(load.status);
 
   const captureButton = !isRemoved && (

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import {
+  Icon,
   LabeledValue,
   PerforatedCard,
   Separator,
@@ -12,9 +13,22 @@ import { useDayStartMs } from '../../../hooks';
 import { translate } from '../../../i18n';
 import { formatDateTime } from '../../../i18n/format';
 import { selectDriver } from '../../../store/auth/selectors';
+import { SPACING } from '../../../theme';
 import { LoadMaterial } from '../LoadMaterial';
 import { LoadSites } from '../LoadSites';
 import { LoadSteps } from './LoadSteps';
+
+/** As tall as the line that it shares, so the card does not move at each change of status. */
+function PendingChangeLabel() {
+  return (
+    <View style={styles.pendingChange}>
+      <Icon isInline name="time" size={16} color="warning" />
+      <ThemedText variant="captionStrong" color="warning" style={styles.pendingChangeText}>
+        {translate('loads.detail.waitingToSync')}
+      </ThemedText>
+    </View>
+  );
+}
 
 export function LoadSummaryCard({ load, isRemoved, routeEstimate }) {
   const dayStartMs = useDayStartMs();
@@ -33,20 +47,15 @@ export function LoadSummaryCard({ load, isRemoved, routeEstimate }) {
       }
     >
       <View>
-        <ThemedText variant="caption" color="onSurfaceVariant">
-          {formatDateTime(load.scheduledAt, dayStartMs)}
-        </ThemedText>
+        <View style={styles.timeRow}>
+          <ThemedText variant="caption" color="onSurfaceVariant">
+            {formatDateTime(load.scheduledAt, dayStartMs)}
+          </ThemedText>
+          {load.hasPendingChange && <PendingChangeLabel />}
+        </View>
         <LoadMaterial load={load} />
       </View>
       {!isRemoved && <LoadSteps load={load} />}
-      {load.hasPendingChange && (
-        <TonalLabel
-          tone="warning"
-          icon="time"
-          label={translate('loads.detail.waitingToSync')}
-          style={styles.label}
-        />
-      )}
       <Separator />
       <LoadSites load={load}>
         <TonalLabel
@@ -61,5 +70,13 @@ export function LoadSummaryCard({ load, isRemoved, routeEstimate }) {
 }
 
 const styles = StyleSheet.create({
+  timeRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+  pendingChange: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  pendingChangeText: { flexShrink: 1 },
   label: { alignSelf: 'flex-start' },
 });

@@ -20,7 +20,13 @@ function LoadCardFooter({ load, truckNumber }) {
     <>
       <View style={styles.spreadRow}>
         <View style={styles.iconRow}>
-          <Icon name="briefcase-outline" size={17} color="onSurfaceVariant" style={styles.icon} />
+          <Icon
+            isInline
+            name="briefcase-outline"
+            size={17}
+            color="onSurfaceVariant"
+            style={styles.icon}
+          />
           <ThemedText variant="caption" color="onSurfaceVariant" style={styles.shrinkable}>
             {load.jobName}
           </ThemedText>
@@ -34,7 +40,7 @@ function LoadCardFooter({ load, truckNumber }) {
       </View>
       {Boolean(load.dispatchNote) && (
         <View style={styles.iconRow}>
-          <Icon name="chatbox-ellipses" size={17} color="focus" style={styles.icon} />
+          <Icon isInline name="chatbox-ellipses" size={17} color="focus" style={styles.icon} />
           <ThemedText variant="caption" numberOfLines={3} style={styles.shrinkable}>
             {load.dispatchNote}
           </ThemedText>

@@ -1,12 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
 import { StatusIndicator, ThemedText } from '../../../components/ui';
+import { useIsLargeText } from '../../../hooks';
 import { SPACING } from '../../../theme';
 
 export function LoadIdentityRow({ load, timeText, style }) {
+  const isLargeText = useIsLargeText();
   return (
     <View style={[styles.row, style]}>
-      <View style={styles.texts}>
+      <View style={[styles.texts, isLargeText && styles.largeTexts]}>
         <ThemedText variant="mono" style={styles.loadNumber}>
           {load.loadNumber}
         </ThemedText>
@@ -29,5 +31,6 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     columnGap: SPACING.sm,
   },
+  largeTexts: { flexBasis: '100%' },
   loadNumber: { flexShrink: 1 },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { IconButton, ThemedText } from '../../../components/ui';
-import { useDayStartMs, useTitleTopPadding } from '../../../hooks';
+import { useDayStartMs, useIsLargeText, useTitleTopPadding } from '../../../hooks';
 import { translate } from '../../../i18n';
 import { formatNumber, formatTons, formatWeekdayDate, joinDetails } from '../../../i18n/format';
 import { ROUTES } from '../../../navigation/routeNames';
@@ -12,8 +12,9 @@ import { selectUnreadCount } from '../../../store/messages/selectors';
 import { RADII, SPACING, useColors } from '../../../theme';
 
 function TotalFigure({ value, label }) {
+  const figureStyle = useIsLargeText() ? styles.figureRow : styles.figure;
   return (
-    <View accessible role="group" aria-label={`${label}: ${value}`} style={styles.figure}>
+    <View accessible role="group" aria-label={`${label}: ${value}`} style={figureStyle}>
       <ThemedText variant="title" color="onHeader">
         {value}
       </ThemedText>
@@ -52,19 +53,17 @@ export function LoadsHeader({ totals }) {
   return (
     <View style={[styles.header, { backgroundColor: colors.header, paddingTop }]}>
       <View style={styles.titleRow}>
-        <View style={styles.titles}>
-          <ThemedText role="heading" variant="headline" color="onHeader">
-            {translate('common.tabs.loads')}
-          </ThemedText>
-          <ThemedText variant="caption" color="onHeaderVariant">
-            {joinDetails(
-              formatWeekdayDate(dayStartMs),
-              truckNumber && `${translate('common.truck')} ${truckNumber}`,
-            )}
-          </ThemedText>
-        </View>
+        <ThemedText role="heading" variant="headline" color="onHeader" style={styles.title}>
+          {translate('common.tabs.loads')}
+        </ThemedText>
         <NotificationsButton />
       </View>
+      <ThemedText variant="caption" color="onHeaderVariant" style={styles.subtitle}>
+        {joinDetails(
+          formatWeekdayDate(dayStartMs),
+          truckNumber && `${translate('common.truck')} ${truckNumber}`,
+        )}
+      </ThemedText>
       {loadCount + ticketCount > 0 && (
         <View style={styles.totals}>
           {loadCount > 0 && (
@@ -86,14 +85,21 @@ export function LoadsHeader({ totals }) {
 
 const styles = StyleSheet.create({
   header: {
-    gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
     paddingBottom: 18,
     borderBottomLeftRadius: RADII.sheet,
     borderBottomRightRadius: RADII.sheet,
   },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  titles: { flex: 1 },
-  totals: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  title: { flex: 1 },
+  subtitle: { marginTop: -SPACING.xs },
+  totals: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: SPACING.md },
   figure: { flexGrow: 1, minWidth: '28%' },
+  figureRow: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.md,
+  },
 });

@@ -96,21 +96,21 @@ describe('leaving', () => {
     expect(select(selectDrafts)).toEqual([]);
   });
 
-  test('Keep Editing returns to the form as it was', async () => {
+  test('Keep editing returns to the form as it was', async () => {
     const { press, fillInput } = await renderTicketForm();
     await fillInput('Ticket number', 'T-100');
 
     await press('Close');
-    await press('Keep Editing');
+    await press('Keep editing');
 
     expect(getInput('Ticket number')).toHaveDisplayValue('T-100');
   });
 
-  test('Discard Ticket closes the form and deletes its photos', async () => {
+  test('Discard ticket closes the form and deletes its photos', async () => {
     const { press, device } = await renderTicketForm();
 
     await press('Close');
-    await press('Discard Ticket');
+    await press('Discard ticket');
 
     expect(isFormShown()).toBe(false);
     expect(device.photoFiles.size).toBe(0);
@@ -121,7 +121,7 @@ describe('leaving', () => {
 
     await goBackWithSystem();
     expect(screen.getByText('Discard this ticket?')).toBeOnTheScreen();
-    await press('Discard Ticket');
+    await press('Discard ticket');
 
     expect(isFormShown()).toBe(false);
   });
@@ -190,12 +190,12 @@ describe('edit', () => {
     expect(backend.getTickets()).toMatchObject([{ netTons: 22.125, note: 'Wet load' }]);
   });
 
-  test('Discard Changes leaves the ticket as it was', async () => {
+  test('Discard changes leaves the ticket as it was', async () => {
     const { fillInput, press, setOnline, backend } = await renderEditForm();
     await fillInput('Net', '19');
 
     await press('Close');
-    await press('Discard Changes');
+    await press('Discard changes');
     await setOnline(true);
 
     expect(backend.getTickets()).toMatchObject([{ netTons: 22.125 }]);

@@ -37,9 +37,11 @@ export function PhotoPager({ ticket }) {
               />
               <View style={[styles.counter, { backgroundColor: colors.overlayScrim }]}>
                 <Icon name="expand-outline" size={16} color="onOverlay" />
-                <ThemedText variant="captionStrong" color="onOverlay" maxFontSizeMultiplier={1.4}>
-                  {translate('tickets.photo.counter', position)}
-                </ThemedText>
+                {photoKeys.length > 1 && (
+                  <ThemedText variant="captionStrong" color="onOverlay" maxFontSizeMultiplier={1.4}>
+                    {translate('tickets.photo.counter', position)}
+                  </ThemedText>
+                )}
               </View>
             </PressableArea>
           );
@@ -66,9 +68,9 @@ const styles = StyleSheet.create({
     bottom: 10,
     flexDirection: 'row',
     alignItems: 'center',
+    minHeight: 32,
     gap: 6,
-    paddingHorizontal: 10,
-    paddingVertical: SPACING.xs,
+    paddingHorizontal: SPACING.sm,
     borderRadius: RADII.full,
   },
 });

@@ -11,7 +11,7 @@ import {
   StatusIndicator,
   TitleBar,
 } from '../../../components/ui';
-import { useIsLargeText } from '../../../hooks';
+import { useIsLargeText, useIsNarrowLayout } from '../../../hooks';
 import { translate } from '../../../i18n';
 import { selectTicketById } from '../../../store/tickets/selectors';
 import { SPACING } from '../../../theme';
@@ -28,6 +28,7 @@ import { useTicketActions } from './useTicketActions';
 export function TicketDetailView({ ticketId, onBack, onShowTicket, onDeleted }) {
   const ticket = useSelector((state) => selectTicketById(state, ticketId));
   const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowLayout();
   const { buttonProps, confirmationProps, isRemoving } = useTicketActions({
     ticketId,
     onShowTicket,
@@ -46,9 +47,15 @@ export function TicketDetailView({ ticketId, onBack, onShowTicket, onDeleted }) 
 
   const { primary, secondary = [], inline } = getTicketActionNames(ticket);
   const secondaryButtons = secondary.length > 0 && (
-    <ButtonRow>
+    <ButtonRow isProportional={isNarrow}>
       {secondary.map((name) => (
-        <Button key={name} variant="tonal" isCompact {...buttonProps[name]} />
+        <Button
+          key={name}
+          variant="tonal"
+          isCompact
+          {...buttonProps[name]}
+          {...(isNarrow && { icon: null })}
+        />
       ))}
     </ButtonRow>
   );

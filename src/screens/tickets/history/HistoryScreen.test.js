@@ -40,7 +40,7 @@ describe('without tickets', () => {
     const environment = createEnvironmentWithTickets({ ticketNumber: 'A-1' });
     environment.backend.injectFault({ type: 'fail', route: 'GET /tickets' });
     const { press, backend } = await renderHistory(environment);
-    expect(screen.getByText('Tickets did not load')).toBeVisible();
+    expect(screen.getByText('Could not get your tickets')).toBeVisible();
 
     backend.clearFaults();
     await press('button', 'Try again');
@@ -296,6 +296,6 @@ describe('on a tablet', () => {
     await press('button', 'Delete');
     await press('button', 'Delete ticket');
 
-    expect(screen.getByText('Select a ticket')).toBeVisible();
+    expect(screen.getByText('No ticket open')).toBeVisible();
   });
 });

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { PressableArea, ThemedText, translateStatus } from '../../../components/ui';
+import { useIsNarrowLayout, useIsWideLayout } from '../../../hooks';
 import { translate } from '../../../i18n';
 import { selectQueueCounts } from '../../../store/queue/selectors';
 import { RADII, SIZES, SPACING, useColors } from '../../../theme';
@@ -11,6 +12,7 @@ const STATUSES = [null, 'queued', 'uploading', 'submitted', 'approved', 'rejecte
 
 function StatusFilter({ status, count = 0, isSelected, onSelect }) {
   const colors = useColors();
+  const isNarrow = useIsNarrowLayout();
   const label = status ? translateStatus(status) : translate('tickets.history.all');
   const countText = translate('tickets.history.ticketCount', { count });
   const filterColors = {
@@ -25,7 +27,7 @@ function StatusFilter({ status, count = 0, isSelected, onSelect }) {
       aria-checked={isSelected}
       aria-label={count > 0 ? `${label}, ${countText}` : label}
       onPress={() => onSelect(status)}
-      style={[styles.filter, filterColors]}
+      style={[styles.filter, isNarrow && styles.narrowFilter, filterColors]}
     >
       <ThemedText variant="bodyStrong" color={isSelected ? 'onPrimary' : 'onSurface'}>
         {label}
@@ -44,6 +46,8 @@ export function StatusFilterBar({ selectedStatus, onSelect }) {
   const { queuedCount, uploadingCount, failedCount } = useSelector(selectQueueCounts);
   const counts = { queued: queuedCount, uploading: uploadingCount, failed: failedCount };
   const scrollRef = useRef(null);
+  // A tablet has the height to show every filter.
+  const isWrapped = useIsWideLayout();
 
   // Show all selects the first filter while the bar may be scrolled past it.
   useEffect(() => {
@@ -55,12 +59,16 @@ export function StatusFilterBar({ selectedStatus, onSelect }) {
   return (
     <ScrollView
       ref={scrollRef}
-      horizontal
+      horizontal={!isWrapped}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.bar}
     >
-      <View role="radiogroup" aria-label={translate('tickets.history.filters')} style={styles.row}>
+      <View
+        role="radiogroup"
+        aria-label={translate('tickets.history.filters')}
+        style={[styles.row, isWrapped && styles.wrappedRow]}
+      >
         {STATUSES.map((status) => (
           <StatusFilter
             key={status ?? 'all'}
@@ -83,6 +91,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.xs,
   },
+  wrappedRow: { flexWrap: 'wrap' },
   filter: {
     minHeight: SIZES.touchTarget,
     flexDirection: 'row',
@@ -92,4 +101,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADII.full,
   },
+  narrowFilter: { paddingHorizontal: SPACING.md },
 });

@@ -30,8 +30,7 @@ export function getHistoryPlaceholder(
   }
   if (status) {
     return {
-      icon: STATUS_APPEARANCES[status].icon,
-      tone: 'neutral',
+      icon: `${STATUS_APPEARANCES[status].icon}-outline`,
       title: translate(EMPTY_FILTER_TITLE_KEYS[status]),
       message: translate('tickets.history.emptyFilterMessage'),
       action: showAllAction,
@@ -41,6 +40,6 @@ export function getHistoryPlaceholder(
     icon: 'receipt-outline',
     title: translate('tickets.history.emptyTitle'),
     message: translate('tickets.history.emptyMessage'),
-    action: { label: translate('tickets.history.newTicket'), icon: 'camera', onPress: onCapture },
+    action: { label: translate('common.tabs.newTicket'), icon: 'camera', onPress: onCapture },
   };
 }

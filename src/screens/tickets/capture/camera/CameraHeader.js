@@ -4,9 +4,7 @@ import { IconButton, ThemedText } from '../../../../components/ui';
 import { translate } from '../../../../i18n';
 import { SIZES, SPACING } from '../../../../theme';
 import { getDraftTitle } from '../captureText';
-
-// Larger titles would leave a small phone no height for the frame guide.
-const MAX_FONT_SCALE = 1.3;
+import { MAX_FONT_SCALE } from './FrameGuide';
 
 /** Without `onToggleTorch`, the torch button is absent. */
 export function CameraHeader({ draft, isTorchOn, onToggleTorch, onClose }) {

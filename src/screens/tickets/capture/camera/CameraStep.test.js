@@ -57,7 +57,7 @@ describe('permission', () => {
     mockCamera.permissionStatus = 'denied';
     const { press, device } = await renderCamera();
 
-    await press('Open Settings');
+    await press('Open settings');
 
     expect(screen.getByText('The camera is turned off')).toBeVisible();
     expect(device.settingsOpenCount).toBe(1);
@@ -68,7 +68,7 @@ describe('permission', () => {
     Object.assign(mockCamera, { permissionStatus: 'denied', canAskAgain: true });
     const { press } = await renderCamera();
 
-    await press('Allow Camera');
+    await press('Allow camera');
 
     expect(getButton('Take photo')).toBeEnabled();
   });

@@ -6,6 +6,9 @@ import { useAnnouncement } from '../../../../hooks';
 import { translate } from '../../../../i18n';
 import { SPACING, useColors } from '../../../../theme';
 
+/** Larger text around the frame would leave it no height on a small phone. */
+export const MAX_FONT_SCALE = 1.3;
+
 const FRAME_RADIUS = 20;
 const CORNER_SIZE = 44;
 const CORNER_WIDTH = 5;
@@ -32,7 +35,12 @@ export function FrameGuide(status) {
 
   return (
     <View style={styles.guide}>
-      <ThemedText variant="bodyStrong" color="onOverlay" style={styles.instruction}>
+      <ThemedText
+        variant="bodyStrong"
+        color="onOverlay"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.instruction}
+      >
         {statusText || translate('capture.camera.guide')}
       </ThemedText>
       <View aria-hidden style={[styles.frame, { outlineColor: colors.overlayMask }]}>

@@ -85,7 +85,7 @@ describe('unscheduled ticket', () => {
     const { fillInput, press, backend } = await renderTicketForm(environment);
     await fillInput('Ticket number', 'T-100');
 
-    await press(/Attach to Load/);
+    await press(/Attach to load/);
     await press(/L-2041/);
     await press('Submit');
 
@@ -101,7 +101,7 @@ describe('unscheduled ticket', () => {
     }
     const { press } = await renderTicketForm(environment);
 
-    await press(/Attach to Load/);
+    await press(/Attach to load/);
 
     const titles = screen.getAllByText(/^L-\d+ ·/).map((title) => title.props.children);
     expect(titles.map((title) => title.slice(0, 6))).toEqual(['L-2042', 'L-2041', 'L-2043']);
@@ -112,7 +112,7 @@ describe('unscheduled ticket', () => {
     environment.backend.assignLoad();
     const { fillInput, press } = await renderTicketForm(environment);
     await fillInput('Pickup site', 'Pit 4');
-    await press(/Attach to Load/);
+    await press(/Attach to load/);
     await press(/L-2041/);
 
     await press(/Change load/);
@@ -242,6 +242,17 @@ describe('field errors', () => {
 
     expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 600 });
   });
+
+  test("a missing photo scrolls a tablet's fields to the top", async () => {
+    setWindowSize(TABLET_SIZE);
+    const { press } = await renderCamera();
+    await press('Next');
+    ScrollView.prototype.scrollTo.mockClear();
+
+    await press('Submit');
+
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 0 });
+  });
 });
 
 describe('duplicate warning', () => {
@@ -281,7 +292,7 @@ describe('photos', () => {
 
     await press('Remove photo 1');
     expect(device.photoFiles.size).toBe(1);
-    await press('Remove Photo');
+    await press('Remove photo');
 
     expect(screen.getByText('0 of 5')).toBeVisible();
     expect(device.photoFiles.size).toBe(0);

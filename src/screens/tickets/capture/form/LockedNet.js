@@ -19,7 +19,7 @@ export function LockedNet({ tons }) {
     <View accessible role="group" aria-label={accessibleLabel} style={styles.net}>
       <View style={styles.label}>
         <ThemedText variant="button">{getFieldLabel('net')}</ThemedText>
-        <Icon name="lock-closed" size={16} color="onSurfaceVariant" />
+        <Icon isInline name="lock-closed" size={16} color="onSurfaceVariant" />
       </View>
       <View style={styles.amount}>
         <ThemedText variant="headline" color="primary">

@@ -46,7 +46,12 @@ export function useFieldFocus() {
       }),
 
       scrollToField(field) {
-        elementsRef.current[field]?.measureLayout(contentRef.current, (_, top) => {
+        // A tablet's photos are beside the list, and the next error may be in its first field.
+        if (!elementsRef.current[field]) {
+          scrollRef.current.scrollTo({ y: 0 });
+          return;
+        }
+        elementsRef.current[field].measureLayout(contentRef.current, (_, top) => {
           const y = Math.max(0, top - SCROLL_MARGIN * PixelRatio.getFontScale());
           scrollRef.current?.scrollTo({ y });
         });
