@@ -19,6 +19,8 @@ export function getLaunchOptions({ cameraImagePath }) {
   return {
     executablePath: process.env.CHROMIUM_PATH || findChromium(),
     args: [
+      // Emulating a GPU costs more CPU time than drawing in software.
+      '--disable-gpu',
       '--use-fake-device-for-media-stream',
       `--use-file-for-fake-video-capture=${cameraImagePath}`,
     ],

@@ -18,12 +18,15 @@ export async function createDevice(page, { apiBaseUrl, bundleDirectory }, { safe
   const context = page.context();
   const consoleProblems = [];
   const expectedFailures = [];
+  const expectedErrors = [];
 
   page.on('pageerror', (error) => consoleProblems.push(error.stack ?? String(error)));
   page.on('console', (message) => {
     const text = message.text();
     const isExpected =
-      BROWSER_REQUEST_FAILURE.test(text) && expectedFailures.some((pattern) => pattern.test(text));
+      (BROWSER_REQUEST_FAILURE.test(text) &&
+        expectedFailures.some((pattern) => pattern.test(text))) ||
+      expectedErrors.some((pattern) => pattern.test(text));
     if (['warning', 'error'].includes(message.type()) && !isExpected) {
       consoleProblems.push(`${text} (${message.location().url})`);
     }
@@ -63,6 +66,9 @@ export async function createDevice(page, { apiBaseUrl, bundleDirectory }, { safe
   return {
     consoleProblems,
     expectRequestFailure,
+
+    /** Accepts the app's report of an error that the test injects. */
+    expectConsoleError: (pattern) => expectedErrors.push(pattern),
 
     /** Kills the app if it runs, and starts it. Its storage persists. */
     async launchApp() {

@@ -60,14 +60,18 @@ export function createDriverActions(page, locale) {
     await getTicketRows(ticketNumber).click();
   }
 
-  /** From the camera, to the form. */
-  async function takePhotos(photoCount) {
+  async function pressShutter(photoCount) {
     // In a browser, expo-camera reports that it is ready before the first frame has arrived.
     await expect(page.locator('video')).toHaveJSProperty('readyState', HAVE_ENOUGH_DATA);
     for (let photoNumber = 1; photoNumber <= photoCount; photoNumber += 1) {
       await pressButton(text.capture.camera.shutter);
       await expect(getText(new RegExp(`^${photoNumber} \\w+ 5$`))).toBeVisible();
     }
+  }
+
+  /** From the camera, to the form. */
+  async function takePhotos(photoCount) {
+    await pressShutter(photoCount);
     await pressButton(text.capture.next);
   }
 
@@ -121,6 +125,7 @@ export function createDriverActions(page, locale) {
     signOut,
     openLoad,
     openTicket,
+    pressShutter,
     takePhotos,
     fillTicketForm,
     submitTicketForm,
