@@ -5,6 +5,7 @@ export { useIsLargeText } from './useIsLargeText';
 export { useIsNarrowLayout } from './useIsNarrowLayout';
 export { useIsWideLayout } from './useIsWideLayout';
 export { useServices } from './useServices';
+export { useSyncRetry } from './useSyncRetry';
 export { useTabBarClearance } from './useTabBarClearance';
 export { useTitleTopPadding } from './useTitleTopPadding';
 export { useToastClearance } from './useToastClearance';

@@ -2,11 +2,10 @@ import { useCallback } from 'react';
 import { ActivityIndicator, SectionList, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { useCommand, useDayStartMs, useTabBarClearance } from '../../hooks';
+import { useDayStartMs, useSyncRetry, useTabBarClearance } from '../../hooks';
 import { translate } from '../../i18n';
 import { translateErrorCode } from '../../i18n/errorText';
 import { formatDayLabel } from '../../i18n/format';
-import { syncNow } from '../../store/sync/commands';
 import { selectIsOnline } from '../../store/sync/selectors';
 import { SPACING, useColors } from '../../theme';
 import { SyncRefreshControl } from '../SyncRefreshControl';
@@ -61,7 +60,7 @@ export function DayGroupedList({
   const isOnline = useSelector(selectIsOnline);
   const todayStartMs = useDayStartMs();
   const paddingBottom = useTabBarClearance();
-  const [runSync, isSyncing] = useCommand(syncNow);
+  const [retrySync, isSyncing] = useSyncRetry();
 
   const itemCount = dayGroups.reduce((count, group) => count + group.data.length, 0);
   const canFetch = isOnline && syncStatus === 'ready' && hasOlderItems;
@@ -73,7 +72,7 @@ export function DayGroupedList({
     label: translate('common.tryAgain'),
     icon: 'refresh',
     isBusy: isSyncing,
-    onPress: canFetch ? olderPages.retryFetch : () => runSync(),
+    onPress: canFetch ? olderPages.retryFetch : retrySync,
   };
 
   const renderDayHeading = useCallback(

@@ -77,7 +77,8 @@ const styles = StyleSheet.create({
   widePanel: {
     flexGrow: 1.2,
     flexBasis: 0,
-    justifyContent: 'center',
+    alignSelf: 'center',
+    paddingTop: SPACING.xxl,
     paddingHorizontal: SPACING.xxl,
     margin: SPACING.xl,
     borderRadius: RADII.sheet,

@@ -2,11 +2,10 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { Button, Card, IconTile, NoticeBanner, ThemedText } from '../../components/ui';
-import { useCommand, useDayStartMs, useIsLargeText } from '../../hooks';
+import { useDayStartMs, useIsLargeText, useSyncRetry } from '../../hooks';
 import { translate } from '../../i18n';
 import { formatDateTime } from '../../i18n/format';
 import { selectQueueCounts } from '../../store/queue/selectors';
-import { syncNow } from '../../store/sync/commands';
 import { selectIsOnline, selectLastSyncedAt } from '../../store/sync/selectors';
 import { showToast } from '../../store/toast/slice';
 import { SPACING } from '../../theme';
@@ -31,15 +30,12 @@ export function SyncCard({ onReviewTickets }) {
   const lastSyncedAt = useSelector(selectLastSyncedAt);
   const todayStartMs = useDayStartMs();
   const isLargeText = useIsLargeText();
-  const [runSync, isSyncing] = useCommand(syncNow);
+  const [retrySync, isSyncing] = useSyncRetry();
   const { icon, tone, title } = getQueueSummary(queueCounts);
 
   async function handleSyncPress() {
-    const { errorCode } = await runSync();
-    if (!errorCode) {
+    if (await retrySync()) {
       dispatch(showToast({ textKey: 'settings.sync.succeeded', tone: 'success' }));
-    } else if (errorCode !== 'session_ended') {
-      dispatch(showToast({ errorCode, tone: 'error' }));
     }
   }
 

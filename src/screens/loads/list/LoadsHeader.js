@@ -49,6 +49,11 @@ export function LoadsHeader({ totals }) {
   const dayStartMs = useDayStartMs();
   const truckNumber = useSelector(selectDriver)?.truckNumber;
   const { deliveredCount, loadCount, netTons, ticketCount } = totals;
+  const isLargeText = useIsLargeText();
+  const details = [
+    formatWeekdayDate(dayStartMs),
+    truckNumber && `${translate('common.truck')} ${truckNumber}`,
+  ];
 
   return (
     <View style={[styles.header, { backgroundColor: colors.header, paddingTop }]}>
@@ -59,10 +64,7 @@ export function LoadsHeader({ totals }) {
         <NotificationsButton />
       </View>
       <ThemedText variant="caption" color="onHeaderVariant" style={styles.subtitle}>
-        {joinDetails(
-          formatWeekdayDate(dayStartMs),
-          truckNumber && `${translate('common.truck')} ${truckNumber}`,
-        )}
+        {isLargeText ? details.filter(Boolean).join('\n') : joinDetails(...details)}
       </ThemedText>
       {loadCount + ticketCount > 0 && (
         <View style={styles.totals}>

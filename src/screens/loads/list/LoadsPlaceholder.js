@@ -3,10 +3,9 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { ListPlaceholder, ListSkeleton } from '../../../components/ui';
-import { useCommand } from '../../../hooks';
+import { useSyncRetry } from '../../../hooks';
 import { translate } from '../../../i18n';
 import { ROUTES } from '../../../navigation/routeNames';
-import { syncNow } from '../../../store/sync/commands';
 import { selectSyncStatus } from '../../../store/sync/selectors';
 import { SPACING } from '../../../theme';
 
@@ -14,7 +13,7 @@ import { SPACING } from '../../../theme';
 export function LoadsPlaceholder() {
   const navigation = useNavigation();
   const syncStatus = useSelector((state) => selectSyncStatus(state, 'loads'));
-  const [runSync, isSyncing] = useCommand(syncNow);
+  const [retrySync, isSyncing] = useSyncRetry();
 
   if (syncStatus === 'loading') {
     return <ListSkeleton rowCount={3} lineCount={5} style={styles.skeleton} />;
@@ -30,7 +29,7 @@ export function LoadsPlaceholder() {
           icon: 'refresh',
           label: translate('common.tryAgain'),
           isBusy: isSyncing,
-          onPress: () => runSync(),
+          onPress: retrySync,
         }}
       />
     );

@@ -45,6 +45,14 @@ describe('without loads', () => {
 
     expect(getLoadButton('L-2041')).toBeVisible();
   });
+
+  test('reports a retry that fails too', async () => {
+    const { user } = await renderLoads((backend) => backend.injectFault({ type: 'disconnect' }));
+
+    await user.press(screen.getByRole('button', { name: 'Try again' }));
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/Could not reach dispatch/);
+  });
 });
 
 describe('the list', () => {

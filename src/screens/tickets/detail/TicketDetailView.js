@@ -47,7 +47,7 @@ export function TicketDetailView({ ticketId, onBack, onShowTicket, onDeleted }) 
 
   const { primary, secondary = [], inline } = getTicketActionNames(ticket);
   const secondaryButtons = secondary.length > 0 && (
-    <ButtonRow isProportional={isNarrow}>
+    <ButtonRow isProportional>
       {secondary.map((name) => (
         <Button
           key={name}

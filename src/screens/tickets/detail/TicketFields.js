@@ -2,20 +2,21 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { LabeledValue, PerforatedCard, ThemedText } from '../../../components/ui';
-import { useDayStartMs, useIsLargeText } from '../../../hooks';
+import { useDayStartMs, useIsLargeText, useIsNarrowLayout } from '../../../hooks';
 import { translate } from '../../../i18n';
 import { formatDateTime, formatTons } from '../../../i18n/format';
 import { ROUTES } from '../../../navigation/routeNames';
 import { SPACING } from '../../../theme';
 
 function Weight({ labelKey, tons, color }) {
+  const isNarrow = useIsNarrowLayout();
   const isEntered = typeof tons === 'number';
   return (
     <View accessible style={styles.weight}>
       <ThemedText variant="caption" color="onSurfaceVariant">
         {translate(labelKey)}
       </ThemedText>
-      <View style={[styles.weightValue, !isEntered && styles.missingValue]}>
+      <View style={[!isNarrow && styles.weightValue, !isEntered && styles.missingValue]}>
         {isEntered && (
           <ThemedText variant="title" color={color}>
             {formatTons(tons)}

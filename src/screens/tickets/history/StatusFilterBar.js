@@ -2,17 +2,24 @@ import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { PressableArea, ThemedText, translateStatus } from '../../../components/ui';
-import { useIsNarrowLayout, useIsWideLayout } from '../../../hooks';
+import {
+  PressableArea,
+  ThemedText,
+  translateStatus,
+  useListPaneWidth,
+} from '../../../components/ui';
+import { useIsLargeText, useIsNarrowLayout } from '../../../hooks';
 import { translate } from '../../../i18n';
 import { selectQueueCounts } from '../../../store/queue/selectors';
 import { RADII, SIZES, SPACING, useColors } from '../../../theme';
 
 const STATUSES = [null, 'queued', 'uploading', 'submitted', 'approved', 'rejected', 'failed'];
 
-function StatusFilter({ status, count = 0, isSelected, onSelect }) {
+// From this width, one row would end on a whole filter and give no sign that it scrolls.
+const TWO_ROW_MIN_WIDTH = 420;
+
+function StatusFilter({ status, count = 0, isSelected, onSelect, style }) {
   const colors = useColors();
-  const isNarrow = useIsNarrowLayout();
   const label = status ? translateStatus(status) : translate('tickets.history.all');
   const countText = translate('tickets.history.ticketCount', { count });
   const filterColors = {
@@ -27,7 +34,7 @@ function StatusFilter({ status, count = 0, isSelected, onSelect }) {
       aria-checked={isSelected}
       aria-label={count > 0 ? `${label}, ${countText}` : label}
       onPress={() => onSelect(status)}
-      style={[styles.filter, isNarrow && styles.narrowFilter, filterColors]}
+      style={[styles.filter, filterColors, style]}
     >
       <ThemedText variant="bodyStrong" color={isSelected ? 'onPrimary' : 'onSurface'}>
         {label}
@@ -46,8 +53,9 @@ export function StatusFilterBar({ selectedStatus, onSelect }) {
   const { queuedCount, uploadingCount, failedCount } = useSelector(selectQueueCounts);
   const counts = { queued: queuedCount, uploading: uploadingCount, failed: failedCount };
   const scrollRef = useRef(null);
-  // A tablet has the height to show every filter.
-  const isWrapped = useIsWideLayout();
+  const isNarrow = useIsNarrowLayout();
+  const isLargeText = useIsLargeText();
+  const isWrapped = useListPaneWidth() >= TWO_ROW_MIN_WIDTH && !isLargeText;
 
   // Show all selects the first filter while the bar may be scrolled past it.
   useEffect(() => {
@@ -76,6 +84,7 @@ export function StatusFilterBar({ selectedStatus, onSelect }) {
             count={counts[status]}
             isSelected={status === selectedStatus}
             onSelect={onSelect}
+            style={[isNarrow && styles.narrowFilter, isWrapped && styles.wrappedFilter]}
           />
         ))}
       </View>
@@ -101,5 +110,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADII.full,
   },
+  wrappedFilter: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACING.sm },
   narrowFilter: { paddingHorizontal: SPACING.md },
 });

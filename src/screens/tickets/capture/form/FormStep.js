@@ -11,7 +11,7 @@ import { useIsWideLayout } from '../../../../hooks';
 import { translate } from '../../../../i18n';
 import { translateErrorCode } from '../../../../i18n/errorText';
 import { joinDetails } from '../../../../i18n/format';
-import { SIZES, SPACING } from '../../../../theme';
+import { SPACING } from '../../../../theme';
 import { getDraftTitle } from '../captureText';
 import { DraftNotices } from './DraftNotices';
 import { DraftPhotos } from './DraftPhotos';
@@ -49,12 +49,13 @@ export function FormStep({ draft, isRestored, onAddPhoto, onClose }) {
           message={translateErrorCode(form.submitErrorCode)}
         />
       )}
-      <Button
-        label={translate('capture.submit')}
-        isBusy={form.isSubmitting}
-        onPress={form.submitForm}
-        style={isWide && styles.wideSubmitButton}
-      />
+      <View style={isWide && styles.wideSubmit}>
+        <Button
+          label={translate('capture.submit')}
+          isBusy={form.isSubmitting}
+          onPress={form.submitForm}
+        />
+      </View>
     </BottomActionBar>
   );
 
@@ -90,5 +91,5 @@ const styles = StyleSheet.create({
   photoPane: { width: '50%', paddingLeft: SPACING.lg, paddingBottom: SPACING.lg },
   fieldPane: { flex: 1 },
   fields: { gap: 14, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
-  wideSubmitButton: { width: '49%', maxWidth: SIZES.contentMaxWidth, alignSelf: 'flex-end' },
+  wideSubmit: { width: '50%', alignSelf: 'flex-end', paddingLeft: SPACING.lg },
 });

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { TicketPhoto } from '../../../../components/tickets/TicketPhoto';
-import { Icon, PressableArea, ThemedText } from '../../../../components/ui';
+import { Card, Icon, PressableArea, ThemedText } from '../../../../components/ui';
 import { translate } from '../../../../i18n';
 import { RADII, SPACING, useColors } from '../../../../theme';
 
@@ -11,10 +11,10 @@ export function PhotoPreview({ ticketId, photoKey, photoNumber, onPress }) {
 
   if (!photoKey) {
     return (
-      <View style={[styles.preview, styles.empty, { backgroundColor: colors.neutralContainer }]}>
+      <Card style={[styles.preview, styles.empty]}>
         <Icon name="receipt-outline" size={48} color="onSurfaceVariant" />
         <ThemedText color="onSurfaceVariant">{translate('capture.photos.none')}</ThemedText>
-      </View>
+      </Card>
     );
   }
   return (
