@@ -17,23 +17,25 @@ from haulslip.tickets.schemas import HistoryFilter, Ticket, TicketPage
 FILTERS = {"status": HAS_STATUS, "load_id": HAS_LOAD}
 
 _select_complete = select(TicketRow).where(HAS_DRIVER, IS_COMPLETE)
-_indexed = aliased(TicketRow, name="indexed")
+_match = aliased(TicketRow, name="matching")
 _search_text = func.lower(bindparam("search_text"))
 
 LIST_TICKETS = PageQuery(_select_complete, col(TicketRow.captured_at), col(TicketRow.id), **FILTERS)
 # The self-join lets PostgreSQL match the text in ix_tickets_history and read only matching rows.
 # A trigram index is slower: it reads the entries of all drivers for a common prefix.
 SEARCH_TICKETS = PageQuery(
-    _select_complete.join(_indexed, col(_indexed.id) == TicketRow.id).where(
-        col(_indexed.driver_id) == bindparam("driver_id"),
-        col(_indexed.submitted_at).is_not(None),
+    select(_match)
+    .join(TicketRow, col(TicketRow.id) == _match.id)
+    .where(
+        HAS_DRIVER,
+        IS_COMPLETE,
         or_(
-            func.strpos(func.lower(_indexed.ticket_number), _search_text) > 0,
-            func.strpos(func.lower(_indexed.load_number), _search_text) > 0,
+            func.strpos(func.lower(TicketRow.ticket_number), _search_text) > 0,
+            func.strpos(func.lower(TicketRow.load_number), _search_text) > 0,
         ),
     ),
-    col(_indexed.captured_at),
-    col(_indexed.id),
+    col(TicketRow.captured_at),
+    col(TicketRow.id),
     **FILTERS,
 )
 LIST_CHANGES = sync.build_changes_query(

@@ -69,7 +69,7 @@ class TicketRow(Table, table=True):
             "ix_tickets_history",
             *("driver_id", "captured_at", "id"),
             *(text("lower(ticket_number)"), text("lower(load_number)")),
-            postgresql_include=["ticket_number", "load_number"],
+            postgresql_include=["ticket_number", "load_number", "status"],
             postgresql_where=text("submitted_at IS NOT NULL"),
         ),
         _define_partial_index("submitted_at", "driver_id", "status", "captured_at", "id"),

@@ -385,7 +385,7 @@ def upgrade() -> None:
             sa.literal_column("lower(load_number)"),
         ],
         unique=False,
-        postgresql_include=["ticket_number", "load_number"],
+        postgresql_include=["ticket_number", "load_number", "status"],
         postgresql_where=sa.text("submitted_at IS NOT NULL"),
     )
     op.create_index(
