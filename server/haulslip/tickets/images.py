@@ -11,6 +11,7 @@ from PIL import ExifTags, Image
 from haulslip.errors import InvalidPhotoError
 
 MAX_PIXEL_COUNT = 25_000_000
+DECODER_BLOCK_BYTES = 1024 * 1024
 THUMBNAIL_SIZE = (320, 320)
 THUMBNAIL_QUALITY = 70
 TRANSPOSES_BY_ORIENTATION: dict[object, Image.Transpose] = {
@@ -35,6 +36,8 @@ def _decode_jpeg(file: BinaryIO) -> None:
             raise InvalidPhotoError(f"The photo ({size}) exceeds {MAX_PIXEL_COUNT} pixels.")
         # verify() misses truncation. A decode at the smallest scale reads every byte.
         image.draft("L", (1, 1))
+        # Each block costs a wait for the GIL, and the default size splits a photo into seven.
+        image.decodermaxblock = DECODER_BLOCK_BYTES
         image.load()
     except (OSError, SyntaxError, ValueError, Image.DecompressionBombError):
         raise InvalidPhotoError from None

@@ -31,7 +31,14 @@ def _sync_directory(directory: Path) -> None:
         os.close(descriptor)
 
 
-def _publish_file(temporary_path: Path, path: Path) -> None:
+def _open_in_day_directory(path: str, flags: int) -> int:
+    # Without `parents`, so that a missing MEDIA_DIR fails instead of being recreated empty.
+    Path(path).parent.mkdir(exist_ok=True)
+    return os.open(path, flags, 0o666)
+
+
+def _publish_file(descriptor: int, temporary_path: Path, path: Path) -> None:
+    os.fsync(descriptor)
     temporary_path.rename(path)
     _sync_directory(path.parent)
     # Another worker may have created the day's directory and not yet synced its parent.
@@ -43,16 +50,13 @@ async def store_file(media_directory: Path, upload: UploadFile) -> str:
     relative_path = f"{datetime.now(UTC):%Y-%m-%d}/{uuid4().hex}.jpg"
     path = media_directory / relative_path
     temporary_path = path.with_suffix(TEMPORARY_SUFFIX)
-    # Without `parents`, so that a missing MEDIA_DIR fails instead of being recreated empty.
-    await asyncio.to_thread(path.parent.mkdir, exist_ok=True)
     await upload.seek(0)
     try:
-        async with aiofiles.open(temporary_path, "xb") as file:
+        async with aiofiles.open(temporary_path, "xb", opener=_open_in_day_directory) as file:
             while chunk := await upload.read(COPY_CHUNK_BYTES):
                 await file.write(chunk)
             await file.flush()
-            await asyncio.to_thread(os.fsync, file.fileno())
-        await asyncio.to_thread(_publish_file, temporary_path, path)
+            await asyncio.to_thread(_publish_file, file.fileno(), temporary_path, path)
     except OSError:
         await delete_files(
             media_directory, [temporary_path.relative_to(media_directory), relative_path]

@@ -84,6 +84,7 @@ UPDATE_MISSING_KEYS = Query(_update_ticket.values(bind_columns("missing_photo_ke
 COMPLETE_TICKET = Query(
     _update_ticket.values(
         status="submitted",
+        missing_photo_keys=[],
         submitted_at=func.clock_timestamp(),
         sync_version=bindparam("sync_version"),
         # Dispatch may have changed the number while the ticket was incomplete.
@@ -128,16 +129,21 @@ async def _delete_other_photos(
     return [row["file_path"] for row in rows]
 
 
-async def _complete_if_ready(connection: Connection, ticket: Row) -> Ticket:
-    if not ticket["missing_photo_keys"]:
-        version = await sync.record_change(connection, ticket["driver_id"], "tickets")
-        ticket = await COMPLETE_TICKET.fetch_one(
-            connection, ticket_id=ticket["id"], sync_version=version
-        )
-        if ticket["corrects_ticket_id"]:
-            family = await families.fetch_family(connection, ticket["family_id"])
-            await families.update_family(connection, family, {}, version)
+async def _complete_ticket(connection: Connection, ticket: Row) -> Ticket:
+    version = await sync.record_change(connection, ticket["driver_id"], "tickets")
+    ticket = await COMPLETE_TICKET.fetch_one(
+        connection, ticket_id=ticket["id"], sync_version=version
+    )
+    if ticket["corrects_ticket_id"]:
+        family = await families.fetch_family(connection, ticket["family_id"])
+        await families.update_family(connection, family, {}, version)
     return Ticket.from_row(ticket)
+
+
+async def _complete_if_ready(connection: Connection, ticket: Row) -> Ticket:
+    if ticket["missing_photo_keys"]:
+        return Ticket.from_row(ticket)
+    return await _complete_ticket(connection, ticket)
 
 
 async def _validate_record(
@@ -216,10 +222,12 @@ async def attach_photos(
             connection, ticket_id=ticket_id, key=key, file_path=files_by_key[key]
         )
     missing_keys = [key for key in ticket["missing_photo_keys"] if key not in new_keys]
+    if not missing_keys:
+        return UploadResult(await _complete_ticket(connection, ticket), unreferenced_files)
     ticket = await UPDATE_MISSING_KEYS.fetch_one(
         connection, ticket_id=ticket_id, missing_photo_keys=missing_keys
     )
-    return UploadResult(await _complete_if_ready(connection, ticket), unreferenced_files)
+    return UploadResult(Ticket.from_row(ticket), unreferenced_files)
 
 
 async def delete_rows(connection: Connection, ticket_id: UUID) -> list[str]:
