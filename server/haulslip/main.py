@@ -94,6 +94,8 @@ def build_api() -> FastAPI:
         redoc_url=None,
         # Behind a TLS proxy, the redirect would send a request and its credential to http://.
         redirect_slashes=False,
+        # Unused, and FastAPI would look for an OpenTelemetry provider on every request.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
         generate_unique_id_function=lambda route: route.name,
     )
     register_error_handlers(app)

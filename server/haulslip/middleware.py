@@ -1,9 +1,9 @@
 """ASGI middleware: the request log and the body size limit."""
 
 import logging
+import random
 import re
 import time
-import uuid
 
 from starlette.datastructures import Headers, MutableHeaders
 from starlette.exceptions import HTTPException
@@ -32,7 +32,8 @@ class RequestLogMiddleware:
             return
         request_id = Headers(scope=scope).get("x-request-id", "")
         if not REQUEST_ID_PATTERN.fullmatch(request_id):
-            request_id = uuid.uuid4().hex
+            # uuid4 would make a system call, and then wait for the GIL.
+            request_id = random.randbytes(16).hex()
         context_token = current_request_id.set(request_id)
         start_time = time.perf_counter()
         status_code = None
