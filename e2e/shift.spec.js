@@ -16,6 +16,10 @@ function getScaleTicket(loadNumber) {
   };
 }
 
+// The device's clock shows about noon, so that today's totals never roll over during the test.
+const hoursAfterNoon = new Date().getUTCHours() - 12;
+test.use({ timezoneId: `Etc/GMT${hoursAfterNoon < 0 ? '' : '+'}${hoursAfterNoon}` });
+
 test('a whole shift leaves dispatch with each haul exactly once', async ({
   app,
   company,
@@ -47,7 +51,7 @@ test('a whole shift leaves dispatch with each haul exactly once', async ({
 
   await device.denyNotifications();
   for (const [index, loadNumber] of LOAD_NUMBERS.entries()) {
-    const scheduledAt = dayjs().startOf('day').add(index, 'minute');
+    const scheduledAt = dayjs().add(index, 'minute');
     await company.assignLoad(driver, { loadNumber, scheduledAt });
   }
   await app.signIn(driver);

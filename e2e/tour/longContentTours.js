@@ -114,7 +114,6 @@ export async function tourLongLists({ app, text, company, device, visit }) {
   await visit('ticket-minimal', app.getText(text.tickets.detail.noWeight));
   await app.closeDetail();
   await device.goOffline();
-  const olderPagesNotice = app.getText(text.tickets.history.olderOffline);
-  await app.scrollListUntilVisible('history-list', olderPagesNotice);
-  await visit('history-older-offline', olderPagesNotice);
+  await app.scrollListUntilVisible('history-list', app.getTicketRows('8901'));
+  await visit('history-older-offline', app.getText(text.tickets.history.olderOffline));
 }
