@@ -8,6 +8,7 @@ import { translate } from '../../../../i18n';
 import { RADII, SIZES, SPACING, useColors } from '../../../../theme';
 import { getPhotoCountText } from '../captureText';
 
+export const SIDEBAR_WIDTH = 240;
 const SHUTTER_SIZE = 82;
 const THUMBNAIL_SIZE = 52;
 const ICON_AND_LABEL_MIN_WIDTH = 375;
@@ -134,7 +135,12 @@ const styles = StyleSheet.create({
     paddingTop: 20,
     paddingHorizontal: 20,
   },
-  sidebar: { width: 240, justifyContent: 'center', gap: SPACING.xl, paddingRight: SPACING.xl },
+  sidebar: {
+    width: SIDEBAR_WIDTH,
+    justifyContent: 'center',
+    gap: SPACING.xl,
+    paddingRight: SPACING.xl,
+  },
   statusRow: { minHeight: THUMBNAIL_SIZE, flexDirection: 'row', alignItems: 'center' },
   statusColumn: { position: 'absolute', top: 0, left: 0, right: SPACING.xl, alignItems: 'center' },
   latestPhoto: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },

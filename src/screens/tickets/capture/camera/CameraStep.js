@@ -11,7 +11,7 @@ import { useTitleTopPadding } from '../../../../hooks';
 import { updateDraftValues } from '../../../../store/drafts/commands';
 import { selectIsDigitalAllowed } from '../../../../store/drafts/selectors';
 import { SPACING, useColors } from '../../../../theme';
-import { CameraControls } from './CameraControls';
+import { CameraControls, SIDEBAR_WIDTH } from './CameraControls';
 import { CameraHeader } from './CameraHeader';
 import { CameraUnavailable } from './CameraUnavailable';
 import { FrameGuide } from './FrameGuide';
@@ -63,7 +63,7 @@ export function CameraStep({ draft, onNext, onClose }) {
     <View style={[styles.screen, { backgroundColor: colors.overlayBackground }]}>
       <LightStatusBar />
       {isCameraMounted && isCameraUsable && (
-        <View aria-hidden style={StyleSheet.absoluteFill}>
+        <View aria-hidden style={[StyleSheet.absoluteFill, isLandscape && styles.besideSidebar]}>
           <CameraView
             key={camera.viewKey}
             {...camera.viewProps}
@@ -118,6 +118,8 @@ export function CameraStep({ draft, onNext, onClose }) {
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden' },
   fill: { flex: 1 },
+  // Centers the preview, and so the lens, in the frame guide.
+  besideSidebar: { right: SIDEBAR_WIDTH },
   row: { flexDirection: 'row' },
   viewport: { flex: 1, gap: SPACING.md },
 });
