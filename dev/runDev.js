@@ -91,7 +91,7 @@ function printSummary({ apiPort, previewPort }) {
   console.log(`
 Preview      http://localhost:${previewPort}
 Phone        scan the QR code with a development build (docs/phone-build.md)
-API          http://localhost:${apiPort}/docs, log in ${path.relative('.', LOG_PATH)}
+API          http://localhost:${apiPort}, log in ${path.relative('.', LOG_PATH)}
 Test logins  company code ${COMPANY.code}, password ${PASSWORD}
              ${DRIVERS.withLoads.username} (a day of work), ${DRIVERS.withoutLoads.username} (no loads)
 Dispatch     npm run dispatcher
