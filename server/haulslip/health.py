@@ -15,7 +15,6 @@ from haulslip.errors import ServiceUnavailableError, declare_errors
 
 PROBE_CACHE_SECONDS = 1
 PROBE_TIMEOUT_SECONDS = 5
-NO_STORE_HEADERS = {"Cache-Control": "no-store"}
 # Reading a table also detects a database that is not migrated.
 SELECT_ANY_COMPANY = Query(select(CompanyRow.id).limit(1))
 
@@ -59,7 +58,7 @@ class ReadinessProbe:
 @router.get("/health", status_code=204)
 async def check_health() -> Response:
     """The process is running. Needs no database."""
-    return Response(status_code=204, headers=NO_STORE_HEADERS)
+    return Response(status_code=204)
 
 
 @router.get("/ready", status_code=204, responses={503: declare_errors()[503]})
@@ -67,4 +66,4 @@ async def check_readiness(request: Request) -> Response:
     """The database is readable and the photo storage is writable."""
     if not await request.app.state.readiness_probe.is_ready():
         raise ServiceUnavailableError
-    return Response(status_code=204, headers=NO_STORE_HEADERS)
+    return Response(status_code=204)
