@@ -2,7 +2,7 @@ import { expect, test } from './support/fixtures';
 
 test.beforeEach(({ app, driver }) => app.signIn(driver));
 
-test('check 7: a digital ticket is offered and accepted only once it is enabled', async ({
+test('a digital ticket is offered and accepted only once it is enabled', async ({
   app,
   company,
   page,
@@ -26,7 +26,7 @@ test('check 7: a digital ticket is offered and accepted only once it is enabled'
     .toMatchObject([{ digital: true, signatureName: 'Marisol Ortega', photoKeys: [] }]);
 });
 
-test('check 8: a tare above the gross blocks Submit', async ({ app }) => {
+test('a tare above the gross blocks Submit', async ({ app }) => {
   await app.openTab('newTicket');
   await app.takePhotos(1);
 
@@ -37,7 +37,7 @@ test('check 8: a tare above the gross blocks Submit', async ({ app }) => {
   await expect(app.getButton('Submit')).toBeVisible();
 });
 
-test('check 8: gross 30 and tare 12 show a net of 18', async ({ app, page }) => {
+test('gross 30 and tare 12 show a net of 18', async ({ app, page }) => {
   await app.openTab('newTicket');
   await app.takePhotos(1);
 
@@ -46,7 +46,7 @@ test('check 8: gross 30 and tare 12 show a net of 18', async ({ app, page }) => 
   await expect(page.getByLabel(/^Net: 18(\.00)? tons/)).toContainText('18');
 });
 
-test('check 9: New Ticket creates an unscheduled record', async ({ app, company }) => {
+test('New Ticket creates an unscheduled record', async ({ app, company }) => {
   await app.captureUnscheduledTicket({ ticketNumber: 'U-7', pickupText: 'Wolf Ranch stockpile' });
 
   await expect

@@ -5,7 +5,7 @@ async function addRejectedTicket(company, driver, { rejectReason, ...fields }) {
   return company.dispatch.rejectTicket(ticket.id, rejectReason);
 }
 
-test('check 10: the Rejected filter lists only rejected tickets, with their reasons', async ({
+test('the Rejected filter lists only rejected tickets, with their reasons', async ({
   app,
   company,
   device,

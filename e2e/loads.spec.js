@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures';
 
-test('check 1: an assigned load replaces the empty message', async ({ app, company, driver }) => {
+test('an assigned load replaces the empty message', async ({ app, company, driver }) => {
   await app.signIn(driver);
   await expect(app.getText('No loads assigned.')).toBeVisible();
 
@@ -10,12 +10,7 @@ test('check 1: an assigned load replaces the empty message', async ({ app, compa
   await expect(app.getText('No loads assigned.')).toBeHidden();
 });
 
-test('check 2: Pickup → Delivery opens maps with both sites', async ({
-  app,
-  company,
-  device,
-  driver,
-}) => {
+test('Pickup → Delivery opens maps with both sites', async ({ app, company, device, driver }) => {
   await company.assignLoad(driver, {
     pickup: { name: 'Quarry', address: '1 Quarry Rd', lat: 30.6021, lng: -97.7003 },
     delivery: { name: 'Gate B', address: '2 Hwy 29', lat: 30.6649, lng: -97.8876 },

@@ -4,7 +4,7 @@ const MESSAGE_ARGS = ['Gate change', 'Come in by Gate B.', '--load', 'L-2041'];
 
 test.beforeEach(({ company, driver }) => company.assignLoad(driver));
 
-test('check 12: a tap on a dispatch update opens its load, and the list keeps it', async ({
+test('a tap on a dispatch update opens its load, and the list keeps it', async ({
   app,
   company,
   device,

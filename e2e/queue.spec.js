@@ -6,7 +6,7 @@ test.beforeEach(async ({ app, company, driver }) => {
   await expect(app.getLoadCard('L-2041')).toBeVisible();
 });
 
-test('checks 3 and 4: a ticket queued offline is submitted within a minute of a reconnect', async ({
+test('a ticket queued offline is submitted within a minute of a reconnect', async ({
   app,
   company,
   device,
@@ -25,7 +25,7 @@ test('checks 3 and 4: a ticket queued offline is submitted within a minute of a 
   expect(tickets[0].photoKeys).toHaveLength(2);
 });
 
-test('check 5: an upload that is killed midway is queued again and arrives once', async ({
+test('an upload that is killed midway is queued again and arrives once', async ({
   app,
   company,
   device,
@@ -48,7 +48,7 @@ test('check 5: an upload that is killed midway is queued again and arrives once'
   expect(await company.dispatch.listTickets()).toMatchObject([{ ticketNumber: 'T-100' }]);
 });
 
-test('check 6: a replayed ticket id leaves one record', async ({ app, company, device, page }) => {
+test('a replayed ticket id leaves one record', async ({ app, company, device, page }) => {
   const postedIds = [];
   page.on('request', (request) => {
     if (request.method() === 'POST' && request.url().endsWith('/tickets')) {

@@ -24,12 +24,7 @@ async function listUntranslatedLabels(page) {
 
 test.use({ locale: 'es-US' });
 
-test('check 11: on a Spanish device, every screen is in Spanish', async ({
-  app,
-  company,
-  driver,
-  page,
-}) => {
+test('on a Spanish device, every screen is in Spanish', async ({ app, company, driver, page }) => {
   async function expectSpanishScreen(heading) {
     await expect(app.getHeading(heading)).toBeVisible();
     expect(await listUntranslatedLabels(page), `labels on "${heading}"`).toEqual([]);

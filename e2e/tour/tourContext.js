@@ -85,7 +85,6 @@ export const test = baseTest.extend({
         apiBaseUrl: environment.apiBaseUrl,
         company,
         device,
-        isWide,
         page,
         visit,
       });
