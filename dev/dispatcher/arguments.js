@@ -72,8 +72,17 @@ function parseDriverFields({ name, password, email, truck }) {
 }
 
 const LOAD_OPTIONS = [
-  ...['job', 'material', 'quantity', 'unit', 'pickup', 'delivery', 'at'],
-  ...['note', 'contact', 'phone', 'truck'],
+  'job',
+  'material',
+  'quantity',
+  'unit',
+  'pickup',
+  'delivery',
+  'at',
+  'note',
+  'contact',
+  'phone',
+  'truck',
 ];
 
 function parseLoadFields(options) {
@@ -94,8 +103,13 @@ function parseLoadFields(options) {
 }
 
 const TICKET_FILTER_OPTIONS = [
-  ...['status', 'driver', 'load'],
-  ...['captured-from', 'captured-to', 'reviewed-from', 'reviewed-to'],
+  'status',
+  'driver',
+  'load',
+  'captured-from',
+  'captured-to',
+  'reviewed-from',
+  'reviewed-to',
 ];
 
 async function parseTicketFilters(dispatch, options) {

@@ -52,7 +52,7 @@ function handleRequest(database, request) {
 }
 
 const createPendingPromise = () => new Promise(() => {});
-const waitMs = (durationMs) => new Promise((resolve) => setTimeout(resolve, durationMs));
+const waitForDuration = (durationMs) => new Promise((resolve) => setTimeout(resolve, durationMs));
 
 const FAULT_HANDLERS = {
   fail: (respond, { status = 500, code = 'internal_error' }) =>
@@ -64,11 +64,11 @@ const FAULT_HANDLERS = {
     respond();
     throw new Error('Network Error');
   },
-  // The server handles the request after the delay, even if the client has given up by then.
-  delayRequest: (respond, { delayMs }) => waitMs(delayMs).then(respond),
+  // The server handles the request after the delay, even if the client has timed out by then.
+  delayRequest: (respond, { delayMs }) => waitForDuration(delayMs).then(respond),
   delayResponse(respond, { delayMs }) {
     const response = respond();
-    return waitMs(delayMs).then(() => response);
+    return waitForDuration(delayMs).then(() => response);
   },
 };
 

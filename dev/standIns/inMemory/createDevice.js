@@ -34,7 +34,7 @@ export function createDevice(backend) {
     isReportedOnline: true,
     isActive: true,
 
-    /** Sets the radio's state. `isReportedOnline` is what NetInfo says, which can be wrong. */
+    /** Sets the connectivity. `isReportedOnline` is what NetInfo says, which can be wrong. */
     setOnline(isOnline, { isReportedOnline = isOnline } = {}) {
       Object.assign(device, { isOnline, isReportedOnline });
       process?.networkListeners.emit(isReportedOnline);
@@ -46,7 +46,6 @@ export function createDevice(backend) {
     },
 
     tapNotification: ({ data }) => process.pushScript.emitTap(data),
-    emitServerEvent: (type) => process.pushScript.emitEvent(type),
     isSocketConnected: () => process.pushScript.isConnected(),
 
     /**
@@ -117,7 +116,7 @@ export function createDevice(backend) {
     return Object.fromEntries(entries);
   }
 
-  function sendOverRadio(config) {
+  function sendIfOnline(config) {
     return device.isOnline
       ? backend.httpTransport(config)
       : Promise.reject(new Error('Network Error'));
@@ -141,7 +140,7 @@ export function createDevice(backend) {
     const photoFiles = createPhotoFiles({
       files: device.photoFiles,
       deletedTemporaryUris: device.deletedTemporaryUris,
-      httpTransport: sendOverRadio,
+      httpTransport: sendIfOnline,
     });
     const asyncAdapters = {
       keyValueStorage: createKeyValueStorage(device.storedValues),
@@ -163,7 +162,7 @@ export function createDevice(backend) {
         ...bindAdapter(owner, 'photoFiles', photoFiles),
         getPhotoUri: (fileName) => `file:///documents/${fileName}`,
       },
-      httpTransport: bindToProcess(owner, 'httpTransport', sendOverRadio),
+      httpTransport: bindToProcess(owner, 'httpTransport', sendIfOnline),
       createUuid: randomUUID,
       pushChannel,
       network: {
@@ -175,7 +174,6 @@ export function createDevice(backend) {
       },
       appState: { subscribe: owner.appStateListeners.add, isActive: () => device.isActive },
       backgroundTask: {
-        define: (run) => (device.runBackgroundTask = run),
         register: async () => (device.isBackgroundTaskRegistered = true),
       },
     };

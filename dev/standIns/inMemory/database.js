@@ -51,7 +51,7 @@ export function createDatabase() {
 
     publish: (driverId, type) => listeners.forEach((listener) => listener(driverId, type)),
 
-    /** Changes a row so that the next delta lists it, and tells its driver's socket. */
+    /** Changes a row so that the next delta lists it, and notifies its driver's socket. */
     updateRow(type, row, fields) {
       latestVersion += 1;
       latestUpdateMs = Math.max(latestUpdateMs + 1, Date.parse(database.getNow()));

@@ -1,7 +1,7 @@
 import { createListenerSet } from '../../../src/adapters/listenerSet';
 
 /**
- * A PushChannel whose server events come from the in-memory API, or from `script.emitEvent`.
+ * A PushChannel whose server events come from the in-memory API.
  * `notifications` is the device's notification center, which outlives the app's process.
  */
 export function createScriptedPushChannel({ backend, notifications, isOnline }) {
@@ -67,6 +67,6 @@ export function createScriptedPushChannel({ backend, notifications, isOnline }) 
 
   return {
     pushChannel,
-    script: { emitEvent, emitTap: tapListeners.emit, isConnected: () => unsubscribe !== null },
+    script: { emitTap: tapListeners.emit, isConnected: () => unsubscribe !== null },
   };
 }
