@@ -35,13 +35,12 @@ describe('launch', () => {
   test('offers a retry when storage is unreadable', async () => {
     const environment = createEnvironment();
     environment.device.injectFault({ operation: STORAGE_READS });
-    const { user, advanceTime } = await renderApp(environment);
+    const { press, advanceTime } = await renderApp(environment);
     await advanceTime(10 * SECOND_MS);
     expect(screen.getByText('Could not open saved data')).toBeVisible();
 
     environment.device.clearFaults();
-    await user.press(screen.getByRole('button', { name: 'Try again' }));
-    await advanceTime();
+    await press('Try again');
 
     expect(screen.getByText('No loads assigned.')).toBeVisible();
   });

@@ -3,10 +3,8 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { reportError } from '../src/services/reportError';
 import { createEnvironment } from './environment';
+import { getInput } from './queries';
 import { renderApp } from './renderApp';
-
-export const getButton = (name) => screen.getByRole('button', { name });
-export const getInput = (label) => screen.getByLabelText(label);
 
 /** Returns the errors that the app has logged, so that the shared setup does not fail on them. */
 export function takeReportedErrors() {
@@ -18,11 +16,6 @@ export function takeReportedErrors() {
 /** Renders the app, and adds the driver's actions in Ticket Capture to renderApp's result. */
 export async function renderCaptureApp(environment = createEnvironment()) {
   const app = await renderApp(environment);
-
-  async function press(name, role = 'button') {
-    await app.user.press(screen.getByRole(role, { name }));
-    await app.advanceTime();
-  }
 
   /** Replaces the text of an input and leaves it. */
   async function fillInput(label, text) {
@@ -44,11 +37,11 @@ export async function renderCaptureApp(environment = createEnvironment()) {
   }
 
   async function openTicket(ticketNumber) {
-    await press(/^History/, 'tab');
-    await press(new RegExp(ticketNumber));
+    await app.press(/^History/, 'tab');
+    await app.press(new RegExp(ticketNumber));
   }
 
-  return { ...app, press, fillInput, goBackWithSystem, openTicket };
+  return { ...app, fillInput, goBackWithSystem, openTicket };
 }
 
 /** Opens the camera for `load`, or for an unscheduled ticket. */

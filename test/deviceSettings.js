@@ -6,12 +6,11 @@ import { refreshDeviceLocale } from '../src/i18n/deviceLocale';
 export const PHONE_SIZE = { width: 390, height: 844 };
 export const TABLET_SIZE = { width: 1180, height: 820 };
 
-export function setDeviceLocale(languageTag) {
+export function setDeviceLocale(languageTag, localeFields) {
   const [languageCode, regionCode] = languageTag.split('-');
   const measurementSystem = regionCode === 'US' ? 'us' : 'metric';
-  const decimalSeparator = (1.5).toLocaleString(languageTag).charAt(1);
   getLocales.mockReturnValue([
-    { languageTag, languageCode, regionCode, measurementSystem, decimalSeparator },
+    { languageTag, languageCode, regionCode, measurementSystem, ...localeFields },
   ]);
   refreshDeviceLocale();
 }

@@ -153,3 +153,10 @@ export async function launchEnvironment(options) {
   await environment.launch();
   return environment;
 }
+
+/** An environment whose app has launched, synced and then lost its connection. */
+export async function launchOffline() {
+  const environment = await launchEnvironment();
+  await environment.setOnline(false);
+  return environment;
+}

@@ -15,7 +15,7 @@ jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: 
 
 jest.mock('expo-localization', () => {
   const getLocales = jest.fn();
-  return { getLocales, useLocales: getLocales, getCalendars: jest.fn(() => [{}]) };
+  return { getLocales, useLocales: getLocales };
 });
 
 jest.mock('../src/services/reportError');

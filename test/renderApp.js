@@ -5,7 +5,7 @@ import { createEnvironment } from './environment';
 
 /**
  * Renders the whole app on `environment` (see environment.js), and launches it if it is not
- * running. Returns the environment, with `user` for input and `relaunch` to kill and restart.
+ * running. Returns the environment, with `user` and `press` for input, and `relaunch`.
  */
 export async function renderApp(environment = createEnvironment()) {
   if (!environment.device.isRunning()) {
@@ -22,5 +22,12 @@ export async function renderApp(environment = createEnvironment()) {
   }
 
   const user = userEvent.setup({ advanceTimers: jest.advanceTimersByTime });
-  return { ...environment, user, relaunch };
+
+  /** Presses a control, and advances the timers until what the press started has settled. */
+  async function press(name, role = 'button') {
+    await user.press(screen.getByRole(role, { name }));
+    await environment.advanceTime();
+  }
+
+  return { ...environment, user, press, relaunch };
 }

@@ -1,20 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
+import { createEnvironment, launchOffline } from './environment';
 import { renderApp } from './renderApp';
 
-/** Renders the app. Its `press(role, name)` also waits until what the press started has settled. */
-export async function renderAppWithPress(environment) {
-  const app = await renderApp(environment);
-  async function press(role, name) {
-    await app.user.press(screen.getByRole(role, { name }));
-    await app.advanceTime();
-  }
-  return { ...app, press };
-}
-
 export async function renderHistory(environment) {
-  const app = await renderAppWithPress(environment);
-  await app.press('tab', /^Histor/);
+  const app = await renderApp(environment);
+  await app.press(/^Histor/, 'tab');
   return app;
 }
 
@@ -26,6 +17,18 @@ export async function renderTicketDetail(environment, rowName = /^Ticket /) {
   return app;
 }
 
+export function renderServerTicket(ticketFields) {
+  const environment = createEnvironment();
+  environment.backend.addTicket(ticketFields);
+  return renderTicketDetail(environment);
+}
+
+export async function renderOfflineTicket() {
+  const environment = await launchOffline();
+  const ticketId = await environment.queueTicket();
+  return { ...(await renderTicketDetail(environment)), ticketId };
+}
+
 /** The ticket numbers of the rendered rows, in list order. */
 export function getListedTicketNumbers() {
   return screen
@@ -34,7 +37,7 @@ export function getListedTicketNumbers() {
 }
 
 export async function searchHistory({ user, press, advanceTime }, text) {
-  await press('button', 'Search tickets');
+  await press('Search tickets');
   await user.type(screen.getByLabelText('Ticket or load number'), text);
   await advanceTime(300);
   await advanceTime();

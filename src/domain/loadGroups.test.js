@@ -13,7 +13,7 @@ function buildLoad(fields) {
   return { id: 'load', status: 'assigned', scheduledAt: getLocalTime(11, 8), ...fields };
 }
 
-function groupAt(now, loads, loadIdsWithoutTicket = new Set()) {
+function groupLoadsAt(now, loads, loadIdsWithoutTicket = new Set()) {
   return groupLoads(loads, { nowMs: Date.parse(now), loadIdsWithoutTicket });
 }
 
@@ -28,7 +28,7 @@ describe('groupLoads', () => {
     [getLocalTime(11, 23, 59), 'today'],
     [getLocalTime(12, 0), 'upcoming'],
   ])('puts a load scheduled at %s in %s', (scheduledAt, expectedName) => {
-    const groups = groupAt(getLocalTime(11, 9), [buildLoad({ scheduledAt })]);
+    const groups = groupLoadsAt(getLocalTime(11, 9), [buildLoad({ scheduledAt })]);
 
     expect(getGroupNames(groups)).toEqual([expectedName]);
   });
@@ -36,7 +36,7 @@ describe('groupLoads', () => {
   test('orders the groups as today, upcoming, earlier', () => {
     const loads = [10, 11, 12].map((day) => buildLoad({ scheduledAt: getLocalTime(day, 8) }));
 
-    expect(getGroupNames(groupAt(getLocalTime(11, 9), loads))).toEqual([
+    expect(getGroupNames(groupLoadsAt(getLocalTime(11, 9), loads))).toEqual([
       'today',
       'upcoming',
       'earlier',
@@ -49,13 +49,13 @@ describe('groupLoads', () => {
   ])('at %s, a load marked loaded at 11 PM the night before is in %s', (now, expectedName) => {
     const load = buildLoad({ status: 'loaded', loadedAt: getLocalTime(11, 23) });
 
-    expect(getGroupNames(groupAt(now, [load]))).toEqual([expectedName]);
+    expect(getGroupNames(groupLoadsAt(now, [load]))).toEqual([expectedName]);
   });
 
   test('keeps an overdue load in today for the whole day of its delivery', () => {
     const load = buildLoad({ status: 'delivered', deliveredAt: getLocalTime(12, 6) });
 
-    expect(groupAt(getLocalTime(12, 22), [load])).toEqual([
+    expect(groupLoadsAt(getLocalTime(12, 22), [load])).toEqual([
       { name: 'today', openLoads: [], deliveredLoads: [load] },
     ]);
   });
@@ -64,7 +64,7 @@ describe('groupLoads', () => {
     const fields = { status: 'delivered', deliveredAt: getLocalTime(11, 9) };
     const loads = [buildLoad({ id: 'ticketed', ...fields }), buildLoad({ id: 'open', ...fields })];
 
-    expect(groupAt(getLocalTime(13, 9), loads, new Set(['open']))).toEqual([
+    expect(groupLoadsAt(getLocalTime(13, 9), loads, new Set(['open']))).toEqual([
       { name: 'earlier', openLoads: [], deliveredLoads: [loads[1]] },
     ]);
   });
@@ -94,7 +94,7 @@ describe('findLoadIdsWithoutTicket', () => {
 
 test("totals count today's loads and today's tickets only", () => {
   const now = getLocalTime(11, 12);
-  const groups = groupAt(now, [
+  const groups = groupLoadsAt(now, [
     buildLoad({ status: 'delivered', deliveredAt: getLocalTime(11, 9) }),
     buildLoad(),
     buildLoad({ scheduledAt: getLocalTime(12, 8) }),
@@ -115,5 +115,5 @@ test("totals count today's loads and today's tickets only", () => {
 test('the current load is the one on the truck, ahead of an earlier assigned one', () => {
   const loads = [buildLoad({ id: 'assigned' }), buildLoad({ id: 'loaded', status: 'loaded' })];
 
-  expect(findCurrentLoad(groupAt(getLocalTime(11, 9), loads)).id).toBe('loaded');
+  expect(findCurrentLoad(groupLoadsAt(getLocalTime(11, 9), loads)).id).toBe('loaded');
 });

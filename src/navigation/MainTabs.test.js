@@ -5,13 +5,11 @@ import { renderApp } from '../../test/renderApp';
 
 describe('tab bar', () => {
   test('New Ticket opens capture, and closing it returns to the same tab', async () => {
-    const { user, advanceTime } = await renderApp();
-    await user.press(screen.getByRole('tab', { name: 'History' }));
+    const { press } = await renderApp();
+    await press('History', 'tab');
 
-    await user.press(screen.getByRole('tab', { name: 'New Ticket' }));
-    await advanceTime();
-    await user.press(screen.getByRole('button', { name: 'Close' }));
-    await advanceTime();
+    await press('New Ticket', 'tab');
+    await press('Close');
 
     expect(screen.getByRole('tab', { name: 'History' })).toBeSelected();
   });

@@ -3,17 +3,14 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
-import { createEnvironment } from '../../../test/environment';
-import { renderTicketDetail } from '../../../test/ticketScreens';
+import { renderServerTicket } from '../../../test/ticketScreens';
 
 const ANIMATION_TIME_MS = 300;
 const VIEWPORT_CENTER = { x: 195, y: 422 };
 
 async function renderViewer(photoNumber = 1) {
-  const environment = createEnvironment();
-  environment.backend.addTicket({ photoKeys: ['first', 'second'] });
-  const app = await renderTicketDetail(environment);
-  await app.press('button', `Enlarge photo ${photoNumber} of 2`);
+  const app = await renderServerTicket({ photoKeys: ['first', 'second'] });
+  await app.press(`Enlarge photo ${photoNumber} of 2`);
 
   const fireGesture = (testId, events) =>
     app.perform(() => fireGestureHandler(getByGestureTestId(testId), events), ANIMATION_TIME_MS);
@@ -51,7 +48,7 @@ test('opens on the pressed photo', async () => {
 test('zooms with the Zoom in button', async () => {
   const { press, advanceTime } = await renderViewer();
 
-  await press('button', 'Zoom in');
+  await press('Zoom in');
   await advanceTime(ANIMATION_TIME_MS);
 
   expect(getTransform().scale).toBe(2);
@@ -105,7 +102,7 @@ test('resets the zoom for the next photo', async () => {
   const { doubleTap, press } = await renderViewer();
   await doubleTap();
 
-  await press('button', 'Next photo');
+  await press('Next photo');
 
   expect(getTransform().scale).toBe(1);
 });
@@ -113,7 +110,7 @@ test('resets the zoom for the next photo', async () => {
 test('closes with the close button', async () => {
   const { press } = await renderViewer();
 
-  await press('button', 'Close photo');
+  await press('Close photo');
 
   expect(screen.queryByTestId('zoomed-photo')).toBeNull();
 });

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createEnvironment, DAY_MS, launchEnvironment } from '../../../test/environment';
-import { renderTicketDetail } from '../../../test/ticketScreens';
+import { DAY_MS } from '../../../test/environment';
+import { renderOfflineTicket, renderServerTicket } from '../../../test/ticketScreens';
 import { selectToken } from '../../store/auth/selectors';
 
 const getPhoto = (size = 'full') =>
@@ -9,27 +9,14 @@ const getPhoto = (size = 'full') =>
 const getSource = (size) => getPhoto(size).props.source[0];
 const failPhoto = () => fireEvent(getPhoto(), 'error', { nativeEvent: { error: 'Failed' } });
 
-function renderServerPhoto() {
-  const environment = createEnvironment();
-  environment.backend.addTicket();
-  return renderTicketDetail(environment);
-}
-
-async function renderLocalPhoto() {
-  const environment = await launchEnvironment();
-  await environment.setOnline(false);
-  await environment.queueTicket();
-  return renderTicketDetail(environment);
-}
-
 test('requests a server photo with the session token', async () => {
-  const { select } = await renderServerPhoto();
+  const { select } = await renderServerTicket();
 
   expect(getSource().headers).toEqual({ Authorization: `Bearer ${select(selectToken)}` });
 });
 
 test('keeps the cache key when the token is renewed', async () => {
-  const { setActive } = await renderServerPhoto();
+  const { setActive } = await renderServerTicket();
   const previousSource = getSource();
 
   await setActive(false);
@@ -41,20 +28,20 @@ test('keeps the cache key when the token is renewed', async () => {
 });
 
 test('caches the thumbnail and the full photo separately', async () => {
-  await renderServerPhoto();
+  await renderServerTicket();
 
   expect(getSource('thumbnail').cacheKey).not.toBe(getSource('full').cacheKey);
 });
 
 test('shows the stored file of a queued ticket', async () => {
-  const { device } = await renderLocalPhoto();
+  const { device } = await renderOfflineTicket();
   const [fileName] = device.photoFiles.keys();
 
   expect(getSource()).toEqual({ uri: `file:///documents/${fileName}` });
 });
 
 test('says that an uncached photo is unavailable offline', async () => {
-  const { setOnline } = await renderServerPhoto();
+  const { setOnline } = await renderServerTicket();
 
   await setOnline(false);
   failPhoto();
@@ -63,7 +50,7 @@ test('says that an uncached photo is unavailable offline', async () => {
 });
 
 test('loads a failed photo again after the reconnect', async () => {
-  const { setOnline } = await renderServerPhoto();
+  const { setOnline } = await renderServerTicket();
   await setOnline(false);
   failPhoto();
 
@@ -73,7 +60,7 @@ test('loads a failed photo again after the reconnect', async () => {
 });
 
 test('says that a stored file is missing', async () => {
-  await renderLocalPhoto();
+  await renderOfflineTicket();
 
   failPhoto();
 

@@ -3,14 +3,12 @@ import { screen } from '@testing-library/react-native';
 import { DEFAULT_PASSWORD } from '../../../dev/standIns/inMemory/dispatchActions';
 import { renderApp } from '../../../test/renderApp';
 
-async function changePassword({ user, advanceTime }, currentPassword, newPassword) {
-  await user.press(screen.getByRole('tab', { name: 'Settings' }));
-  await advanceTime();
+async function changePassword({ user, press }, currentPassword, newPassword) {
+  await press('Settings', 'tab');
   await user.press(screen.getByRole('button', { name: /Change password/ }));
   await user.paste(screen.getByLabelText('Current password'), currentPassword);
   await user.paste(screen.getByLabelText('New password'), newPassword);
-  await user.press(screen.getByRole('button', { name: 'Save password' }));
-  await advanceTime();
+  await press('Save password');
 }
 
 test('saves the password and returns to Settings', async () => {

@@ -3,29 +3,24 @@ import { screen } from '@testing-library/react-native';
 import { createEnvironment } from '../../../test/environment';
 import { renderApp } from '../../../test/renderApp';
 
-async function pressButton({ user, advanceTime }, name) {
-  await user.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
-
 async function openPasswordReset({ username = 'm.ortega' } = {}) {
   const app = await renderApp(createEnvironment({ isSignedIn: false }));
   await app.user.paste(screen.getByLabelText('Company code'), 'REDROCK');
   await app.user.paste(screen.getByLabelText('Username or e-mail'), username);
-  await pressButton(app, 'Forgot password?');
+  await app.press('Forgot password?');
   return app;
 }
 
 async function openCodeEntry() {
   const app = await openPasswordReset();
-  await pressButton(app, 'Send code');
+  await app.press('Send code');
   return { ...app, code: app.backend.database.resetCodes.get(app.driver.id) };
 }
 
 async function savePassword(app, code, newPassword = 'new-password') {
   await app.user.paste(screen.getByLabelText('Code'), code);
   await app.user.paste(screen.getByLabelText('New password'), newPassword);
-  await pressButton(app, 'Save password');
+  await app.press('Save password');
 }
 
 test('requests a code for the account typed on Sign In', async () => {
@@ -38,7 +33,9 @@ test('requests a code for the account typed on Sign In', async () => {
 });
 
 test('marks an empty username', async () => {
-  await pressButton(await openPasswordReset({ username: '' }), 'Send code');
+  const { press } = await openPasswordReset({ username: '' });
+
+  await press('Send code');
 
   expect(screen.getByText('Enter your username or e-mail.')).toBeVisible();
 });
@@ -47,7 +44,7 @@ test('sends the driver to the dispatcher when the server has no mail', async () 
   const app = await openPasswordReset();
   app.backend.database.isMailConfigured = false;
 
-  await pressButton(app, 'Send code');
+  await app.press('Send code');
 
   expect(screen.getByRole('alert', { name: /Ask your dispatcher/ })).toBeVisible();
 });
@@ -56,7 +53,7 @@ test('reports a missing connection', async () => {
   const app = await openPasswordReset();
   await app.setOnline(false);
 
-  await pressButton(app, 'Send code');
+  await app.press('Send code');
 
   expect(screen.getByRole('alert', { name: /No connection/ })).toBeVisible();
 });
@@ -84,7 +81,7 @@ test.each([
 test('requests another code', async () => {
   const app = await openCodeEntry();
 
-  await pressButton(app, 'Send another code');
+  await app.press('Send another code');
 
   expect(app.backend.getRequests('POST /auth/password-reset')).toHaveLength(2);
   expect(screen.getByText('New code requested')).toBeVisible();

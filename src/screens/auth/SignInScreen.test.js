@@ -9,12 +9,11 @@ import { syncNow } from '../../store/sync/commands';
 
 const renderSignIn = () => renderApp(createEnvironment({ isSignedIn: false }));
 
-async function submitCredentials({ user, advanceTime }, password = DEFAULT_PASSWORD) {
+async function submitCredentials({ user, press }, password = DEFAULT_PASSWORD) {
   await user.paste(screen.getByLabelText('Company code'), 'redrock');
   await user.paste(screen.getByLabelText('Username or e-mail'), 'm.ortega ');
   await user.paste(screen.getByLabelText('Password'), password);
-  await user.press(screen.getByRole('button', { name: 'Sign In' }));
-  await advanceTime();
+  await press('Sign In');
 }
 
 test('opens Loads for a valid account', async () => {

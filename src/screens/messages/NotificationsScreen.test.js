@@ -2,14 +2,14 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { setDeviceLocale } from '../../../test/deviceSettings';
 import { createEnvironment } from '../../../test/environment';
-import { renderAppWithPress } from '../../../test/ticketScreens';
+import { renderApp } from '../../../test/renderApp';
 
 /** `arrange(backend)` runs before the launch. */
 async function renderNotifications(arrange) {
   const environment = createEnvironment();
   arrange?.(environment.backend);
-  const app = await renderAppWithPress(environment);
-  await app.press('button', /^Notifica/);
+  const app = await renderApp(environment);
+  await app.press(/^Notifica/);
   return app;
 }
 
@@ -54,7 +54,7 @@ test('marks only the pressed message as read', async () => {
     backend.sendMessage({ title: 'Scale closed' });
   });
 
-  await press('button', /Gate change/);
+  await press(/Gate change/);
 
   expect(queryUnreadRows()).toEqual([screen.getByRole('button', { name: /Scale closed/ })]);
 });
@@ -66,7 +66,7 @@ test('marks all messages as read, also offline', async () => {
   });
   await setOnline(false);
 
-  await press('button', 'Mark all read');
+  await press('Mark all read');
 
   expect(queryUnreadRows()).toEqual([]);
 });
@@ -83,7 +83,7 @@ test('opens the linked load', async () => {
     backend.sendMessage({ title: 'Gate change', loadId: backend.assignLoad().id }),
   );
 
-  await press('button', /Gate change/);
+  await press(/Gate change/);
 
   expect(screen.getByRole('heading', { name: 'Load L-2041' })).toBeVisible();
 });
@@ -96,7 +96,7 @@ test('opens the rejected ticket rather than its load', async () => {
     backend.sendMessage({ kind: 'ticket_rejected', params, loadId, ticketId });
   });
 
-  await press('button', /Ticket 448200 rejected/);
+  await press(/Ticket 448200 rejected/);
 
   expect(screen.getByRole('heading', { name: 'Ticket 448200' })).toBeVisible();
 });

@@ -2,13 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { setDeviceLocale, setWindowSize, TABLET_SIZE } from '../../../test/deviceSettings';
 import { createEnvironment } from '../../../test/environment';
-import { renderAppWithPress } from '../../../test/ticketScreens';
+import { renderApp } from '../../../test/renderApp';
 import { changeLoadStatus } from '../../store/loads/commands';
 import { selectQueueCounts } from '../../store/queue/selectors';
 
 async function renderSettings(environment) {
-  const app = await renderAppWithPress(environment);
-  await app.press('tab', /^(Settings|Ajustes)$/);
+  const app = await renderApp(environment);
+  await app.press(/^(Settings|Ajustes)$/, 'tab');
   return app;
 }
 
@@ -55,7 +55,7 @@ test("shows the device's language", async () => {
 test('opens Change password', async () => {
   const { press } = await renderSettings();
 
-  await press('button', 'Change password');
+  await press('Change password');
 
   expect(screen.getByLabelText('Current password')).toBeVisible();
 });
@@ -91,7 +91,7 @@ describe('sync status', () => {
     await queueTicket();
     expect(screen.getByText('1 ticket failed')).toBeVisible();
 
-    await press('button', '1 ticket needs your attention');
+    await press('1 ticket needs your attention');
 
     expect(screen.getByRole('button', { name: /^Ticket T-100, Failed/ })).toBeVisible();
   });
@@ -100,7 +100,7 @@ describe('sync status', () => {
     const { setOnline, press } = await renderWithQueuedTicket();
     await setOnline(true, { isReportedOnline: false });
 
-    await press('button', 'Sync now');
+    await press('Sync now');
 
     expect(screen.getByText('All tickets sent')).toBeVisible();
   });
@@ -108,7 +108,7 @@ describe('sync status', () => {
   test('Sync now reports an unreachable server', async () => {
     const { press } = await renderWithQueuedTicket();
 
-    await press('button', 'Sync now');
+    await press('Sync now');
 
     expect(screen.getByRole('alert', { name: /Could not reach dispatch/ })).toBeVisible();
   });
@@ -133,7 +133,7 @@ describe('notification permission', () => {
   test('when denied, links to the system settings', async () => {
     const { press, device } = await renderWithPermission('denied');
 
-    await press('button', /Off/);
+    await press(/Off/);
 
     expect(device.settingsOpenCount).toBe(1);
   });
@@ -142,7 +142,7 @@ describe('notification permission', () => {
     const { press, device } = await renderWithPermission('undetermined');
     device.notifications.promptAnswer = 'granted';
 
-    await press('button', /Not set up/);
+    await press(/Not set up/);
 
     expect(screen.getByText('On')).toBeVisible();
   });
@@ -161,7 +161,7 @@ describe('notification permission', () => {
     const { press, device } = await renderWithPermission('denied');
     device.injectFault({ operation: 'linking.openSettings' });
 
-    await press('button', /Off/);
+    await press(/Off/);
 
     expect(screen.getByRole('alert', { name: /Settings app/ })).toBeVisible();
   });
@@ -174,7 +174,7 @@ describe('Sign out', () => {
     await setOnline(false);
     await dispatch(changeLoadStatus({ loadId: load.id, status: 'delivered' }));
 
-    await press('button', 'Sign out');
+    await press('Sign out');
 
     expect(screen.getByText(/Dispatch has not received a load that you marked/)).toBeOnTheScreen();
   });
@@ -182,16 +182,16 @@ describe('Sign out', () => {
   test('returns to Sign In after the confirmation', async () => {
     const { press } = await renderSettings();
 
-    await press('button', 'Sign out');
-    await press('button', 'Yes, sign out');
+    await press('Sign out');
+    await press('Yes, sign out');
 
     expect(querySignInButton()).toBeVisible();
   });
 
   test('with Keep tickets, sends them after the next sign-in', async () => {
     const { press, setOnline, signIn, driver, backend } = await renderWithQueuedTicket();
-    await press('button', 'Sign out');
-    await press('button', 'Keep tickets');
+    await press('Sign out');
+    await press('Keep tickets');
     expect(querySignInButton()).toBeVisible();
 
     await setOnline(true);
@@ -202,21 +202,21 @@ describe('Sign out', () => {
 
   test('with Discard tickets, deletes the photos only after a second confirmation', async () => {
     const { press, device } = await renderWithQueuedTicket();
-    await press('button', 'Sign out');
-    await press('button', 'Discard tickets');
+    await press('Sign out');
+    await press('Discard tickets');
     expect(device.photoFiles.size).toBe(1);
 
-    await press('button', 'Discard for good');
+    await press('Discard for good');
 
     expect(device.photoFiles.size).toBe(0);
   });
 
   test('can still keep the tickets at the second confirmation', async () => {
     const { press, device } = await renderWithQueuedTicket();
-    await press('button', 'Sign out');
-    await press('button', 'Discard tickets');
+    await press('Sign out');
+    await press('Discard tickets');
 
-    await press('button', 'Keep tickets');
+    await press('Keep tickets');
 
     expect(querySignInButton()).toBeVisible();
     expect(device.photoFiles.size).toBe(1);
@@ -225,8 +225,8 @@ describe('Sign out', () => {
   test('with Cancel, keeps the session and the tickets', async () => {
     const { press, select } = await renderWithQueuedTicket();
 
-    await press('button', 'Sign out');
-    await press('button', 'Cancel');
+    await press('Sign out');
+    await press('Cancel');
 
     expect(querySignInButton()).toBeNull();
     expect(select(selectQueueCounts).queuedCount).toBe(1);
@@ -236,8 +236,8 @@ describe('Sign out', () => {
     const { press, device, advanceTime } = await renderSettings();
     device.injectFault({ operation: 'secureStorage.removeItem', type: 'delay', delayMs: 5000 });
 
-    await press('button', 'Sign out');
-    await press('button', 'Yes, sign out');
+    await press('Sign out');
+    await press('Yes, sign out');
     await advanceTime(200);
 
     expect(screen.getByRole('progressbar', { name: 'Signing out…' })).toBeVisible();
@@ -247,8 +247,8 @@ describe('Sign out', () => {
     const { press, device } = await renderSettings();
     device.injectFault({ operation: 'secureStorage.removeItem' });
 
-    await press('button', 'Sign out');
-    await press('button', 'Yes, sign out');
+    await press('Sign out');
+    await press('Yes, sign out');
 
     expect(screen.getByRole('alert', { name: /Could not save/ })).toBeVisible();
   });

@@ -3,6 +3,7 @@ import {
   createEnvironment,
   DAY_MS,
   launchEnvironment,
+  launchOffline,
   MINUTE_MS,
   SECOND_MS,
 } from '../../../test/environment';
@@ -71,8 +72,7 @@ test('a 401 that the server did not send keeps the driver signed in', async () =
 
 describe('a deactivated driver', () => {
   async function launchAndDeactivate() {
-    const environment = await launchEnvironment();
-    await environment.setOnline(false);
+    const environment = await launchOffline();
     const ticketId = await environment.queueTicket();
     environment.backend.updateDriver(environment.driver.id, { active: false });
     await environment.setOnline(true);
@@ -137,14 +137,30 @@ describe('sign-out', () => {
     expect(select(selectRememberedCompanyCode)).toBe('REDROCK');
   });
 
-  test('clears cached images and displayed notifications, and closes the socket', async () => {
-    const { backend, device, perform, dispatch } = await launchEnvironment();
-    await perform(() => backend.sendMessage());
+  test('clears the cached images', async () => {
+    const { device, dispatch } = await launchEnvironment();
 
     await dispatch(signOut({ discardTickets: false }));
 
     expect(device.imageCacheClearCount).toBe(1);
+  });
+
+  test('dismisses the displayed notifications', async () => {
+    const { backend, device, perform, dispatch } = await launchEnvironment();
+    await perform(() => backend.sendMessage());
+    expect(device.notifications.displayed).toHaveLength(1);
+
+    await dispatch(signOut({ discardTickets: false }));
+
     expect(device.notifications.displayed).toEqual([]);
+  });
+
+  test('closes the socket', async () => {
+    const { device, dispatch } = await launchEnvironment();
+    expect(device.isSocketConnected()).toBe(true);
+
+    await dispatch(signOut({ discardTickets: false }));
+
     expect(device.isSocketConnected()).toBe(false);
   });
 
@@ -163,8 +179,7 @@ describe('sign-out', () => {
   });
 
   test('with discard sends no ticket when the driver returns', async () => {
-    const environment = await launchEnvironment();
-    await environment.setOnline(false);
+    const environment = await launchOffline();
     await environment.queueTicket();
     await environment.dispatch(signOut({ discardTickets: true }));
     await environment.setOnline(true);

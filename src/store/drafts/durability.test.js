@@ -1,5 +1,11 @@
 import { toJpeg } from '../../../dev/standIns/inMemory/ticketRoutes';
-import { HOUR_MS, launchEnvironment, SECOND_MS, START_TIME } from '../../../test/environment';
+import {
+  HOUR_MS,
+  launchEnvironment,
+  launchOffline,
+  SECOND_MS,
+  START_TIME,
+} from '../../../test/environment';
 import { retryLaunch } from '../launch/commands';
 import { selectLaunchStatus } from '../launch/selectors';
 import { retryTicket } from '../queue/commands';
@@ -10,12 +16,6 @@ import { selectDraft, selectDrafts } from './selectors';
 
 const STORAGE_READS = ['keyValueStorage.getItem', 'keyValueStorage.multiGet'];
 const isQueueKey = (key) => key.includes('/queue/');
-
-async function launchOffline() {
-  const environment = await launchEnvironment();
-  await environment.setOnline(false);
-  return environment;
-}
 
 async function launchWithDraft() {
   const environment = await launchOffline();

@@ -1,5 +1,5 @@
 import { toJpeg } from '../../../dev/standIns/inMemory/ticketRoutes';
-import { launchEnvironment, MINUTE_MS, SECOND_MS } from '../../../test/environment';
+import { launchEnvironment, launchOffline, MINUTE_MS, SECOND_MS } from '../../../test/environment';
 import { getTicketTotals } from '../../domain/history';
 import {
   closeDraft,
@@ -16,8 +16,7 @@ import { deleteTicket, discardChanges, sendAsCorrection } from './commands';
 const POST_PHOTO = 'POST /tickets/:id/photos';
 
 async function launchWithOfflineTicket(fields) {
-  const environment = await launchEnvironment();
-  await environment.setOnline(false);
+  const environment = await launchOffline();
   return { ...environment, ticketId: await environment.queueTicket(fields) };
 }
 

@@ -1,5 +1,5 @@
 import { toJpeg } from '../../../dev/standIns/inMemory/ticketRoutes';
-import { launchEnvironment, MINUTE_MS, SECOND_MS } from '../../../test/environment';
+import { launchEnvironment, launchOffline, MINUTE_MS, SECOND_MS } from '../../../test/environment';
 import { getPhotoFileName } from '../../domain/photoNames';
 import { selectLoads } from '../loads/selectors';
 import { syncNow } from '../sync/commands';
@@ -187,8 +187,7 @@ test('a ticket for a load that was cancelled meanwhile submits', async () => {
 
 describe('when a stored photo file is missing', () => {
   async function launchWithMissingPhoto() {
-    const environment = await launchEnvironment();
-    await environment.setOnline(false);
+    const environment = await launchOffline();
     const ticketId = await environment.queueTicket({ photoCount: 2 });
     const { photoKeys } = environment.getTicket(ticketId);
     environment.device.photoFiles.delete(getPhotoFileName(ticketId, photoKeys[1]));

@@ -80,12 +80,12 @@ test('a background launch opens no socket', async () => {
 
 test('a locked secure store neither signs the driver out nor touches the queue', async () => {
   const { device, runTaskAndKill, launch, select } = await prepareBackgroundLaunch();
-  const storedQueue = () => [...device.storedValues].filter(([key]) => key.includes('/queue/'));
-  const queueBefore = storedQueue();
+  const getStoredQueue = () => [...device.storedValues].filter(([key]) => key.includes('/queue/'));
+  const queueBefore = getStoredQueue();
   device.injectFault({ operation: 'secureStorage.getItem' });
 
   expect(await runTaskAndKill()).toBe(false);
-  expect(storedQueue()).toEqual(queueBefore);
+  expect(getStoredQueue()).toEqual(queueBefore);
   device.clearFaults();
   await launch();
 

@@ -135,7 +135,7 @@ test('a load delivered more than 7 days ago leaves the cache', async () => {
   expect(select(selectLoads)).toEqual([]);
 });
 
-test('a route estimate is void once a site has moved', async () => {
+test('a route estimate is invalid once a site has moved', async () => {
   const { backend, perform, dispatch, select, load } = await launchWithLoad();
   await dispatch(fetchRouteEstimate({ loadId: load.id }));
   expect(select(selectRouteEstimate, load.id)).toBeDefined();

@@ -3,17 +3,11 @@ import { Modal, Platform } from 'react-native';
 
 import { setDeviceLocale } from '../../../../test/deviceSettings';
 import { createEnvironment, SECOND_MS, START_TIME } from '../../../../test/environment';
+import { queryButton } from '../../../../test/queries';
 import { renderApp } from '../../../../test/renderApp';
 import { UNDO_TIMEOUT_MS } from '../../../domain/limits';
 
 const SITE_WITHOUT_COORDINATES = { name: 'Yard', address: '12 Mill Rd #4', lat: null, lng: null };
-
-const queryButton = (name) => screen.queryByRole('button', { name });
-
-async function pressButton({ user, advanceTime }, name) {
-  await user.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
 
 async function renderWithLoad(loadFields) {
   const environment = createEnvironment();
@@ -23,12 +17,8 @@ async function renderWithLoad(loadFields) {
 
 async function openLoad(loadFields) {
   const app = await renderWithLoad(loadFields);
-  await pressButton(app, /L-2041/);
+  await app.press(/L-2041/);
   return app;
-}
-
-async function runDispatchAction({ perform }, action) {
-  await perform(action, SECOND_MS);
 }
 
 describe('status', () => {
@@ -46,7 +36,7 @@ describe('status', () => {
   test('Mark Loaded reaches the server once Undo has expired', async () => {
     const app = await openLoad();
 
-    await pressButton(app, 'Mark Loaded');
+    await app.press('Mark Loaded');
     await app.advanceTime(UNDO_TIMEOUT_MS + SECOND_MS);
 
     expect(app.load.status).toBe('loaded');
@@ -55,9 +45,9 @@ describe('status', () => {
 
   test('Undo restores the status and sends nothing', async () => {
     const app = await openLoad();
-    await pressButton(app, 'Mark Loaded');
+    await app.press('Mark Loaded');
 
-    await pressButton(app, 'Undo');
+    await app.press('Undo');
     await app.advanceTime(UNDO_TIMEOUT_MS + SECOND_MS);
 
     expect(queryButton('Mark Loaded')).toBeVisible();
@@ -67,8 +57,8 @@ describe('status', () => {
   test('a double tap on Mark Loaded does not mark the load delivered', async () => {
     const app = await openLoad();
 
-    await pressButton(app, 'Mark Loaded');
-    await pressButton(app, 'Mark Delivered');
+    await app.press('Mark Loaded');
+    await app.press('Mark Delivered');
     await app.advanceTime(UNDO_TIMEOUT_MS + SECOND_MS);
 
     expect(app.load.status).toBe('loaded');
@@ -77,7 +67,7 @@ describe('status', () => {
   test('a change made offline is marked until it has synced', async () => {
     const app = await openLoad();
     await app.setOnline(false);
-    await pressButton(app, 'Mark Loaded');
+    await app.press('Mark Loaded');
     await app.advanceTime(UNDO_TIMEOUT_MS + SECOND_MS);
     expect(screen.getByText('Waiting to sync')).toBeVisible();
 
@@ -90,7 +80,7 @@ describe('status', () => {
   test('a load cancelled while open shows the reason and hides capture', async () => {
     const app = await openLoad();
 
-    await runDispatchAction(app, () => app.backend.cancelLoad(app.load.id, 'Rained out.'));
+    await app.perform(() => app.backend.cancelLoad(app.load.id, 'Rained out.'), SECOND_MS);
 
     expect(screen.getByRole('alert', { name: /Cancelled by dispatch/ })).toHaveTextContent(
       /Rained out/,
@@ -102,7 +92,7 @@ describe('status', () => {
     const app = await openLoad();
     const otherDriver = app.backend.addDriver({ username: 'd.reyes' });
 
-    await runDispatchAction(app, () => app.backend.reassignLoad(app.load.id, otherDriver.id));
+    await app.perform(() => app.backend.reassignLoad(app.load.id, otherDriver.id), SECOND_MS);
 
     expect(screen.getByText('Reassigned to another driver')).toBeVisible();
     expect(queryButton('Capture Ticket')).toBeNull();
@@ -120,17 +110,17 @@ describe('route estimate', () => {
     const app = await renderWithLoad();
     app.backend.injectFault({ type: 'stall', route: 'GET /loads/:id/route' });
 
-    await pressButton(app, /L-2041/);
+    await app.press(/L-2041/);
 
     expect(screen.getByText('Estimating distance…')).toBeVisible();
   });
 
   test('comes from the cache when offline', async () => {
     const app = await openLoad();
-    await pressButton(app, 'Back');
+    await app.press('Back');
     await app.setOnline(false);
 
-    await pressButton(app, /L-2041/);
+    await app.press(/L-2041/);
 
     expect(screen.getByText('About 17 mi · 33 min')).toBeVisible();
   });
@@ -138,7 +128,7 @@ describe('route estimate', () => {
   test('is unavailable offline, and appears after the reconnect', async () => {
     const app = await renderWithLoad();
     await app.setOnline(false);
-    await pressButton(app, /L-2041/);
+    await app.press(/L-2041/);
     expect(screen.getByText('Distance unavailable')).toBeVisible();
 
     await app.setOnline(true);
@@ -155,9 +145,9 @@ describe('route estimate', () => {
 });
 
 describe('Navigate', () => {
-  async function navigateBy(app, optionName, sheetName = 'Navigate') {
-    await pressButton(app, sheetName);
-    await pressButton(app, optionName);
+  async function openDirections(app, optionName, sheetName = 'Navigate') {
+    await app.press(sheetName);
+    await app.press(optionName);
     return app.device.openedUrls;
   }
 
@@ -165,7 +155,7 @@ describe('Navigate', () => {
     [/To pickup/, '30.6741,-97.7203'],
     [/To delivery/, '30.6649,-97.9225'],
   ])('%s hands that site to the maps app', async (optionName, coordinates) => {
-    expect(await navigateBy(await openLoad(), optionName)).toEqual([
+    expect(await openDirections(await openLoad(), optionName)).toEqual([
       Platform.select({
         ios: `https://maps.apple.com/?daddr=${coordinates}&dirflg=d`,
         android: `geo:0,0?q=${coordinates}`,
@@ -176,7 +166,7 @@ describe('Navigate', () => {
   test('hands over pickup as origin and delivery as destination under a decimal-comma locale', async () => {
     setDeviceLocale('es-ES');
 
-    const [url] = await navigateBy(await openLoad(), /Recogida → Entrega/, 'Navegar');
+    const [url] = await openDirections(await openLoad(), /Recogida → Entrega/, 'Navegar');
 
     expect(url).toMatch(
       /(saddr|origin)=30\.6741,-97\.7203&(daddr|destination)=30\.6649,-97\.9225&/,
@@ -186,7 +176,7 @@ describe('Navigate', () => {
   test('uses the address of a site without coordinates', async () => {
     const app = await openLoad({ delivery: SITE_WITHOUT_COORDINATES });
 
-    expect(await navigateBy(app, /To delivery/)).toEqual([
+    expect(await openDirections(app, /To delivery/)).toEqual([
       expect.stringContaining('=12%20Mill%20Rd%20%234'),
     ]);
   });
@@ -195,14 +185,14 @@ describe('Navigate', () => {
     const app = await openLoad();
     app.device.injectFault({ operation: 'linking.openUrl' });
 
-    await navigateBy(app, /To pickup/);
+    await openDirections(app, /To pickup/);
 
     expect(screen.getByRole('alert', { name: /No maps app/ })).toBeVisible();
   });
 
   test("Android's back button closes the sheet and stays on the load", async () => {
     const app = await openLoad();
-    await pressButton(app, 'Navigate');
+    await app.press('Navigate');
 
     await app.perform(screen.UNSAFE_getByType(Modal).props.onRequestClose);
 
@@ -215,7 +205,7 @@ describe('notes', () => {
   test("dials the contact's number", async () => {
     const app = await openLoad({ contactNote: 'Site office', contactPhone: '(512) 555-0142' });
 
-    await pressButton(app, 'Call (512) 555-0142');
+    await app.press('Call (512) 555-0142');
 
     expect(app.device.openedUrls).toEqual(['tel:5125550142']);
   });
@@ -237,8 +227,10 @@ describe('tickets', () => {
   test('shows the progress of several tickets', async () => {
     const app = await openLoad({ quantity: 300 });
 
-    await runDispatchAction(app, () =>
-      [101, 102].forEach((netTons) => app.backend.addTicket({ loadId: app.load.id, netTons })),
+    await app.perform(
+      () =>
+        [101, 102].forEach((netTons) => app.backend.addTicket({ loadId: app.load.id, netTons })),
+      SECOND_MS,
     );
 
     expect(screen.getByText('203 of 300 tons')).toBeVisible();
@@ -249,7 +241,7 @@ describe('tickets', () => {
     const app = await openLoad();
     await app.queueTicket({ loadId: app.load.id, ticketNumber: 'T-100' });
 
-    await pressButton(app, /T-100/);
+    await app.press(/T-100/);
 
     expect(screen.getByRole('heading', { name: 'Ticket T-100' })).toBeVisible();
   });
@@ -260,7 +252,7 @@ describe('a load outside the cache', () => {
     const environment = createEnvironment();
     const load = environment.backend.assignLoad();
     environment.backend.cancelLoad(load.id);
-    environment.backend.injectFault({ route: 'GET /loads/:id', count: 0, ...fault });
+    if (fault) environment.backend.injectFault({ route: 'GET /loads/:id', ...fault });
     environment.device.notifications.launchTapData = {
       driverId: environment.driver.id,
       loadId: load.id,
@@ -286,7 +278,7 @@ describe('a load outside the cache', () => {
     const app = await openCancelledLoad({ type: 'disconnect', count: 1 });
     expect(screen.getByText('Could not open this load')).toBeVisible();
 
-    await pressButton(app, 'Try again');
+    await app.press('Try again');
 
     expect(screen.getByText('Cancelled by dispatch')).toBeVisible();
   });

@@ -33,15 +33,14 @@ describe('without loads', () => {
   });
 
   test('offers a retry after the first sync fails', async () => {
-    const { backend, user, advanceTime } = await renderLoads((backend) => {
+    const { backend, press } = await renderLoads((backend) => {
       backend.assignLoad();
       backend.injectFault({ type: 'disconnect' });
     });
     expect(screen.getByText('Could not get your loads')).toBeVisible();
 
     backend.clearFaults();
-    await user.press(screen.getByRole('button', { name: 'Try again' }));
-    await advanceTime();
+    await press('Try again');
 
     expect(getLoadButton('L-2041')).toBeVisible();
   });
@@ -211,12 +210,11 @@ describe('notices', () => {
     [422, 'validation_failed'],
     [409, 'possible_duplicate'],
   ])('opens the ticket that the server answered with %i %s', async (status, code) => {
-    const { backend, user, queueTicket, advanceTime } = await renderApp();
+    const { backend, press, queueTicket } = await renderApp();
     backend.injectFault({ type: 'fail', route: 'POST /tickets', status, code });
     await queueTicket({ ticketNumber: 'T-100' });
 
-    await user.press(screen.getByRole('button', { name: /1 ticket needs your attention/ }));
-    await advanceTime();
+    await press(/1 ticket needs your attention/);
 
     expect(screen.getByRole('heading', { name: 'Ticket T-100' })).toBeVisible();
   });
@@ -227,8 +225,7 @@ describe('notices', () => {
     await app.advanceTime(2 * SECOND_MS);
     await app.relaunch();
 
-    await app.user.press(screen.getByRole('button', { name: /Unfinished ticket/ }));
-    await app.advanceTime();
+    await app.press(/Unfinished ticket/);
 
     expect(screen.getByLabelText('Ticket number')).toHaveDisplayValue('T-100');
   });
@@ -250,10 +247,9 @@ describe('on a tablet', () => {
   });
 
   test('shows a tapped load in the detail pane', async () => {
-    const { user, advanceTime } = await renderTabletLoads();
+    const { press } = await renderTabletLoads();
 
-    await user.press(getLoadButton('L-2041'));
-    await advanceTime();
+    await press(/L-2041/);
 
     expect(screen.getByRole('heading', { name: 'Load L-2041' })).toBeVisible();
     expect(getLoadButton('L-2042')).toBeVisible();
@@ -283,10 +279,9 @@ describe('on a tablet', () => {
   });
 
   test('keeps a load in the pane after it is marked delivered', async () => {
-    const { user, advanceTime } = await renderTabletLoads();
+    const { press } = await renderTabletLoads();
 
-    await user.press(screen.getByRole('button', { name: 'Mark Delivered' }));
-    await advanceTime();
+    await press('Mark Delivered');
 
     expect(screen.getByRole('heading', { name: 'Load L-2042' })).toBeVisible();
   });

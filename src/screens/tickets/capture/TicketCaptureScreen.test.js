@@ -1,14 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 
-import {
-  getButton,
-  getInput,
-  renderCamera,
-  renderCaptureApp,
-  renderTicketForm,
-} from '../../../../test/captureFlow';
-import { createEnvironment, launchEnvironment, SECOND_MS } from '../../../../test/environment';
+import { renderCamera, renderCaptureApp, renderTicketForm } from '../../../../test/captureFlow';
+import { createEnvironment, launchOffline, SECOND_MS } from '../../../../test/environment';
+import { getButton, getInput } from '../../../../test/queries';
 import { selectDrafts } from '../../../store/drafts/selectors';
 
 jest.mock('expo-haptics');
@@ -163,8 +158,7 @@ describe('restored draft', () => {
 
 describe('edit', () => {
   async function renderEditForm() {
-    const environment = await launchEnvironment();
-    await environment.setOnline(false);
+    const environment = await launchOffline();
     await environment.queueTicket({ ticketNumber: 'T-100', netTons: 22.125 });
     const app = await renderCaptureApp(environment);
     await app.openTicket('T-100');
@@ -172,10 +166,16 @@ describe('edit', () => {
     return app;
   }
 
-  test('opens the form with the ticket, and no duplicate warning about itself', async () => {
+  test('opens the form with the ticket', async () => {
     await renderEditForm();
 
     expect(screen.getByRole('heading', { name: 'Edit Ticket' })).toBeVisible();
+    expect(getInput('Ticket number')).toHaveDisplayValue('T-100');
+  });
+
+  test('does not report the ticket as its own duplicate', async () => {
+    await renderEditForm();
+
     expect(getInput('Ticket number')).toHaveDisplayValue('T-100');
     expect(screen.queryByText('Possible duplicate ticket')).toBeNull();
   });
@@ -202,8 +202,7 @@ describe('edit', () => {
   });
 
   test('says why when the form cannot be opened', async () => {
-    const environment = await launchEnvironment();
-    await environment.setOnline(false);
+    const environment = await launchOffline();
     await environment.queueTicket();
     const { openTicket, press, device } = await renderCaptureApp(environment);
     await openTicket('T-100');

@@ -1,23 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
 import { PHONE_SIZE, setDeviceLocale, setWindowSize } from '../../../../test/deviceSettings';
-import { createEnvironment, launchEnvironment } from '../../../../test/environment';
-import { renderAppWithPress, renderTicketDetail } from '../../../../test/ticketScreens';
+import { createEnvironment, launchEnvironment, launchOffline } from '../../../../test/environment';
+import { queryButton } from '../../../../test/queries';
+import { renderApp } from '../../../../test/renderApp';
+import {
+  renderOfflineTicket,
+  renderServerTicket,
+  renderTicketDetail,
+} from '../../../../test/ticketScreens';
 
 const UNKNOWN_TICKET_ID = '00000000-0000-4000-8000-000000000000';
-
-function renderServerTicket(fields) {
-  const environment = createEnvironment();
-  environment.backend.addTicket(fields);
-  return renderTicketDetail(environment);
-}
-
-async function renderOfflineTicket() {
-  const environment = await launchEnvironment();
-  await environment.setOnline(false);
-  const ticketId = await environment.queueTicket();
-  return { ...(await renderTicketDetail(environment)), ticketId };
-}
 
 /** Queues T-100 while POST /tickets meets `fault`. */
 async function renderTicketAfterFault(fault) {
@@ -26,8 +19,6 @@ async function renderTicketAfterFault(fault) {
   await environment.queueTicket();
   return renderTicketDetail(environment);
 }
-
-const queryButton = (name) => screen.queryByRole('button', { name });
 
 describe('a server ticket', () => {
   test('shows its weights and fields', async () => {
@@ -68,7 +59,7 @@ describe('a server ticket', () => {
   test('opens a prefilled form on Correct and resend', async () => {
     const { press } = await renderServerTicket({ status: 'rejected', ticketNumber: '447902' });
 
-    await press('button', 'Correct and resend');
+    await press('Correct and resend');
 
     expect(screen.getByLabelText('Ticket number')).toHaveDisplayValue('447902');
   });
@@ -85,7 +76,7 @@ describe('a server ticket', () => {
     environment.backend.addTicket({ loadId: environment.backend.assignLoad().id });
     const { press } = await renderTicketDetail(environment);
 
-    await press('link', /L-2041/);
+    await press(/L-2041/, 'link');
 
     expect(screen.getByRole('heading', { name: 'Load L-2041' })).toBeVisible();
   });
@@ -118,9 +109,9 @@ describe('a corrected ticket', () => {
   test('links to its correction and back', async () => {
     const { press } = await renderOriginal();
 
-    await press('button', /View correction/);
+    await press(/View correction/);
     expect(screen.getByRole('heading', { name: 'Ticket NEW-1' })).toBeVisible();
-    await press('button', /View original/);
+    await press(/View original/);
 
     expect(screen.getByRole('heading', { name: 'Ticket OLD-1' })).toBeVisible();
   });
@@ -144,7 +135,7 @@ describe('a queued ticket', () => {
   test('is sent at once on Retry now', async () => {
     const { press } = await renderTicketAfterFault({ type: 'fail', count: 1 });
 
-    await press('button', 'Retry now');
+    await press('Retry now');
 
     expect(screen.getByText('Dispatch has this ticket')).toBeVisible();
   });
@@ -152,7 +143,7 @@ describe('a queued ticket', () => {
   test('acknowledges Retry now without signal', async () => {
     const { press } = await renderOfflineTicket();
 
-    await press('button', 'Retry now');
+    await press('Retry now');
 
     expect(screen.getByRole('alert', { name: /Trying to send/ })).toBeVisible();
   });
@@ -160,7 +151,7 @@ describe('a queued ticket', () => {
   test('opens its form on Edit', async () => {
     const { press } = await renderOfflineTicket();
 
-    await press('button', 'Edit');
+    await press('Edit');
 
     expect(screen.getByLabelText('Ticket number')).toHaveDisplayValue('T-100');
   });
@@ -178,8 +169,8 @@ describe('Delete', () => {
   test('removes the ticket after the confirmation and returns to History', async () => {
     const { press } = await renderOfflineTicket();
 
-    await press('button', 'Delete');
-    await press('button', 'Delete ticket');
+    await press('Delete');
+    await press('Delete ticket');
 
     expect(screen.getByText('No tickets yet.')).toBeVisible();
   });
@@ -187,8 +178,8 @@ describe('Delete', () => {
   test('keeps the ticket on Cancel', async () => {
     const { press, getTicket, ticketId } = await renderOfflineTicket();
 
-    await press('button', 'Delete');
-    await press('button', 'Cancel');
+    await press('Delete');
+    await press('Cancel');
 
     expect(getTicket(ticketId).status).toBe('queued');
   });
@@ -197,8 +188,8 @@ describe('Delete', () => {
     const { press, device } = await renderOfflineTicket();
     device.injectFault({ operation: 'keyValueStorage.setItem' });
 
-    await press('button', 'Delete');
-    await press('button', 'Delete ticket');
+    await press('Delete');
+    await press('Delete ticket');
 
     expect(screen.getByRole('alert', { name: /Could not save/ })).toBeVisible();
     expect(queryButton('Delete')).toBeEnabled();
@@ -206,7 +197,7 @@ describe('Delete', () => {
 
   test('closes its confirmation when the ticket reaches dispatch', async () => {
     const { press, setOnline } = await renderOfflineTicket();
-    await press('button', 'Delete');
+    await press('Delete');
 
     await setOnline(true);
 
@@ -233,14 +224,13 @@ describe('a failed ticket', () => {
   test('is sent again on Retry now', async () => {
     const { press, backend } = await renderTicketAfterFault(refusal);
 
-    await press('button', 'Retry now');
+    await press('Retry now');
 
     expect(backend.getTickets()).toHaveLength(1);
   });
 
   test('with an unreadable record shows its photo and offers Edit, not Retry now', async () => {
-    const environment = await launchEnvironment();
-    await environment.setOnline(false);
+    const environment = await launchOffline();
     const ticketId = await environment.queueTicket();
     const { storedValues } = environment.device;
     storedValues.set(
@@ -265,7 +255,7 @@ describe('a ticket outside the cache', () => {
 
   /** Stalls the sync, so that only a request for the ticket itself can bring it. */
   async function openUnsyncedTicket(beforeTap) {
-    const app = await renderAppWithPress();
+    const app = await renderApp();
     app.backend.injectFault({ type: 'stall', route: 'GET /tickets' });
     const ticket = app.backend.addTicket({ ticketNumber: 'OLD-7' });
     await beforeTap?.(app);
@@ -294,13 +284,13 @@ describe('a ticket outside the cache', () => {
       backend.injectFault({ type: 'fail', route: 'GET /tickets/:id', count: 1 }),
     );
 
-    await press('button', 'Try again');
+    await press('Try again');
 
     expect(screen.getByRole('heading', { name: 'Ticket OLD-7' })).toBeVisible();
   });
 
   test('is reported as not found when the server lacks it too', async () => {
-    await tapTicketNotification(await renderAppWithPress(), UNKNOWN_TICKET_ID);
+    await tapTicketNotification(await renderApp(), UNKNOWN_TICKET_ID);
 
     expect(screen.getByText('Ticket not found')).toBeVisible();
   });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchEnvironment } from '../../../../test/environment';
+import { launchEnvironment, launchOffline } from '../../../../test/environment';
 import { renderTicketDetail } from '../../../../test/ticketScreens';
 
 describe('the duplicate question', () => {
@@ -24,7 +24,7 @@ describe('the duplicate question', () => {
   test('submits the ticket on Send anyway', async () => {
     const { press, backend } = await renderDuplicate();
 
-    await press('button', 'Send anyway');
+    await press('Send anyway');
 
     expect(backend.getTickets()).toHaveLength(2);
   });
@@ -44,7 +44,7 @@ describe('the edit conflict', () => {
   test('shows the new ticket after Send as correction', async () => {
     const { press } = await renderConflict();
 
-    await press('button', 'Send as correction');
+    await press('Send as correction');
 
     expect(screen.getByText('This ticket is a correction')).toBeVisible();
     expect(screen.getByText('21.00')).toBeVisible();
@@ -53,22 +53,21 @@ describe('the edit conflict', () => {
   test("shows dispatch's version after Discard changes", async () => {
     const { press } = await renderConflict();
 
-    await press('button', 'Discard changes');
-    await press('button', 'Yes, discard');
+    await press('Discard changes');
+    await press('Yes, discard');
 
     expect(screen.getByText('20.00')).toBeVisible();
   });
 });
 
 test('an unfinished edit reopens with the typed values', async () => {
-  const environment = await launchEnvironment();
-  await environment.setOnline(false);
+  const environment = await launchOffline();
   const editTicketId = await environment.queueTicket();
   await environment.fillDraft({ editTicketId }, { ticketNumber: 'T-101' });
   await environment.launch();
   const { press } = await renderTicketDetail(environment, /Edit not finished/);
 
-  await press('button', 'Finish editing');
+  await press('Finish editing');
 
   expect(screen.getByLabelText('Ticket number')).toHaveDisplayValue('T-101');
 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { setDeviceLocale, setWindowSize, TABLET_SIZE } from '../../../../test/deviceSettings';
-import { createEnvironment, DAY_MS, launchEnvironment } from '../../../../test/environment';
+import { createEnvironment, DAY_MS, launchOffline } from '../../../../test/environment';
 import {
   getListedTicketNumbers,
   renderHistory,
@@ -43,7 +43,7 @@ describe('without tickets', () => {
     expect(screen.getByText('Could not get your tickets')).toBeVisible();
 
     backend.clearFaults();
-    await press('button', 'Try again');
+    await press('Try again');
 
     expect(getListedTicketNumbers()).toEqual(['A-1']);
   });
@@ -183,7 +183,7 @@ describe('day groups', () => {
     environment.backend.addTicket({ netTons: 25.2, status: 'approved', correctedByTicketId: id });
     const { press } = await renderHistory(environment);
 
-    await press('radio', 'Approved');
+    await press('Approved', 'radio');
 
     expect(screen.getByText('1 ticket · 25.20 tons')).toBeVisible();
   });
@@ -207,7 +207,7 @@ describe('filters', () => {
       ),
     );
 
-    await press('radio', 'Rejected');
+    await press('Rejected', 'radio');
 
     expect(getListedTicketNumbers()).toEqual(['R-1']);
     expect(screen.getByText('Net weight is cut off.')).toBeVisible();
@@ -225,10 +225,10 @@ describe('filters', () => {
 
   test('an empty filter leads back to All', async () => {
     const { press } = await renderHistory(createEnvironmentWithTickets({ ticketNumber: 'A-1' }));
-    await press('radio', 'Failed');
+    await press('Failed', 'radio');
     expect(screen.getByText('No failed tickets')).toBeVisible();
 
-    await press('button', 'Show all');
+    await press('Show all');
 
     expect(getListedTicketNumbers()).toEqual(['A-1']);
   });
@@ -250,7 +250,7 @@ describe('search', () => {
     await searchHistory(app, '999');
     expect(screen.getByText('No match for “999”')).toBeVisible();
 
-    await app.press('button', 'Clear search');
+    await app.press('Clear search');
 
     expect(getListedTicketNumbers()).toEqual(['A-1']);
   });
@@ -273,7 +273,7 @@ describe('on a tablet', () => {
     environment.backend.addTicket({ ticketNumber: 'B-1', capturedAt: getTimestampDaysAgo(1) });
     const { press } = await renderHistory(environment);
 
-    await press('button', /^Ticket B-1/);
+    await press(/^Ticket B-1/);
 
     expect(screen.getByRole('heading', { name: 'Ticket B-1' })).toBeVisible();
     expect(getListedTicketNumbers()).toEqual(['A-1', 'B-1']);
@@ -288,13 +288,12 @@ describe('on a tablet', () => {
   });
 
   test('empties the detail pane when the only ticket is deleted', async () => {
-    const environment = await launchEnvironment();
-    await environment.setOnline(false);
+    const environment = await launchOffline();
     await environment.queueTicket();
     const { press } = await renderHistory(environment);
 
-    await press('button', 'Delete');
-    await press('button', 'Delete ticket');
+    await press('Delete');
+    await press('Delete ticket');
 
     expect(screen.getByText('No ticket open')).toBeVisible();
   });

@@ -54,7 +54,7 @@ test('searches the server for an older ticket', async () => {
 test('filters older tickets on the server', async () => {
   const { press } = await renderHistory(createLongHistory());
 
-  await press('radio', 'Rejected');
+  await press('Rejected', 'radio');
 
   expect(getListedTicketNumbers()).toEqual(['OLD-7']);
 });
@@ -65,7 +65,7 @@ test('repeats a failed page only on Try again', async () => {
   await scrollToEnd(app);
   expect(getPageRequests(app.backend)).toHaveLength(1);
 
-  await app.press('button', 'Try again');
+  await app.press('Try again');
 
   expect(screen.getByText('120 tickets · 120.00 tons')).toBeVisible();
 });

@@ -1,15 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 
-import {
-  getButton,
-  getInput,
-  renderCamera,
-  takeReportedErrors,
-} from '../../../../../test/captureFlow';
+import { renderCamera, takeReportedErrors } from '../../../../../test/captureFlow';
 import { setWindowSize, TABLET_SIZE } from '../../../../../test/deviceSettings';
 import { createEnvironment } from '../../../../../test/environment';
 import { createImageRef, mockCamera } from '../../../../../test/mockCamera';
+import { getButton, getInput } from '../../../../../test/queries';
 import { CAPTURE_TIMEOUT_MS, START_TIMEOUT_MS } from './useCamera';
 
 jest.mock('expo-haptics');
@@ -177,7 +173,7 @@ describe('preview', () => {
 });
 
 describe('shutter', () => {
-  test('stores a compressed photo and releases the native images', async () => {
+  test('stores a compressed photo', async () => {
     const { press, device } = await renderCamera();
 
     await press('Take photo');
@@ -185,6 +181,14 @@ describe('shutter', () => {
     expect(screen.getByText('1 of 5')).toBeVisible();
     expect(device.photoFiles.size).toBe(1);
     expect(mockCamera.savedImages).toMatchObject([{ width: 1500, height: 2000, compress: 0.7 }]);
+  });
+
+  test('releases the native images', async () => {
+    const { press } = await renderCamera();
+
+    await press('Take photo');
+
+    expect(mockCamera.savedImages).toHaveLength(1);
     expect(mockCamera.unreleasedObjects.size).toBe(0);
   });
 
@@ -295,13 +299,21 @@ describe('shutter', () => {
 });
 
 describe('library', () => {
-  test("adds several pictures at once and deletes the picker's copies", async () => {
+  test('adds several pictures at once', async () => {
+    mockCamera.libraryAssets = createLibraryAssets(3);
+    const { press } = await renderCamera();
+
+    await press('Library');
+
+    expect(screen.getByText('3 of 5')).toBeVisible();
+  });
+
+  test("deletes the picker's copies", async () => {
     mockCamera.libraryAssets = createLibraryAssets(3);
     const { press, device } = await renderCamera();
 
     await press('Library');
 
-    expect(screen.getByText('3 of 5')).toBeVisible();
     expect(device.deletedTemporaryUris).toEqual(mockCamera.libraryAssets.map(({ uri }) => uri));
   });
 

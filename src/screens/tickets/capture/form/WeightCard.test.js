@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { getButton, getInput, renderTicketForm } from '../../../../../test/captureFlow';
+import { renderTicketForm } from '../../../../../test/captureFlow';
 import { setDeviceLocale } from '../../../../../test/deviceSettings';
 import { createEnvironment } from '../../../../../test/environment';
+import { getButton, getInput } from '../../../../../test/queries';
 
 const GROSS_QUESTION = 'Is the gross in pounds or tons?';
 
