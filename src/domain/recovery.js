@@ -2,7 +2,7 @@ import { buildTicket, createNewDraft } from './drafts';
 import { getPhotoFileName, parsePhotoFileName } from './photoNames';
 import { applyRefusal, createQueueItem } from './queue';
 
-/** Above any revision that the lost record could have sent, so that the server takes the edit. */
+/** Above any revision that the lost record could have sent, so the server accepts the edit. */
 const RECOVERED_REVISION = 1_000_000;
 
 const EMPTY_TICKET_FIELDS = {
@@ -18,7 +18,7 @@ const EMPTY_TICKET_FIELDS = {
   signatureName: null,
 };
 
-/** Stands for an unreadable record: a failed ticket with its photos, for the driver to edit. */
+/** Replaces an unreadable record: a failed ticket with its photos, for the driver to edit. */
 function createRecoveredItem({ ticketId, photoFileNames, driver, now }) {
   const photoKeys = photoFileNames
     .map(parsePhotoFileName)

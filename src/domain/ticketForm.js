@@ -10,7 +10,7 @@ export const MAX_TEXT_LENGTHS = {
   signatureName: 100,
 };
 
-export const WEIGHT_FIELDS = ['gross', 'tare', 'net'];
+const WEIGHT_FIELDS = ['gross', 'tare', 'net'];
 
 const TICKET_NUMBER_PATTERN = /^[A-Za-z0-9-]+$/;
 // Hyphen to horizontal bar, and the minus sign: keyboards substitute these for "-".

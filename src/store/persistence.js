@@ -14,7 +14,7 @@ function getStoredByteCount(value) {
   return textEncoder.encode(JSON.stringify(JSON.stringify(value))).length;
 }
 
-/** Keeps the leading rows that fit. Without all rows the cursor is void, and sync starts over. */
+/** Keeps the leading rows that fit. Without all rows syncCursor is reset, for a full sync. */
 function limitRows(rows, syncCursor, maxByteCount) {
   const entities = {};
   let byteCount = 0;

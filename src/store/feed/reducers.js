@@ -12,7 +12,7 @@ export const UNFILTERED_QUERY_KEY = getQueryKey({});
 
 export const INITIAL_FEED = { entities: {}, paging: {}, syncCursor: null, isSynced: false };
 
-/** `isOutdated(received, cached)` detects a reply that a later one has overtaken. */
+/** `isOutdated(received, cached)` detects a row from an out-of-order response. */
 export function createFeedReducers({ getTimestamp, isOutdated }) {
   function addRows(feed, rows) {
     for (const row of rows) {

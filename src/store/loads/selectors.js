@@ -26,7 +26,7 @@ export function selectLoadById(state, loadId) {
 
 export const selectLoadRemoval = (state, loadId) => state.loads.removals[loadId];
 
-/** An estimate is void once dispatch has moved one of the load's sites. */
+/** An estimate is invalid once dispatch has moved one of the load's sites. */
 export function selectRouteEstimate(state, loadId) {
   const load = selectLoadById(state, loadId);
   const estimate = state.loads.routeEstimates[loadId];

@@ -39,7 +39,7 @@ export const loadsSlice = createSlice({
       state.isSynced = true;
     },
 
-    /** Only a sync adds to the list or removes from it, which keeps it true to the cursor. */
+    /** Only a sync adds to the list or removes from it, so it stays consistent with syncCursor. */
     loadReceived(state, { payload: load }) {
       const loads = load.id in state.entities ? state.entities : state.unlistedLoads;
       loads[load.id] = getNewerLoad(load, loads[load.id]);

@@ -46,7 +46,7 @@ export const confirmDuplicate = createItemCommand(function* ({ ticket }) {
   yield call(enqueueTicket, { ...ticket, confirmDuplicate: true });
 });
 
-/** Gives up an edit that came too late. The server's version stays in History. */
+/** Discards an edit that came too late. The server's version stays in History. */
 export const discardChanges = createItemCommand(function* (item) {
   requireEditConflict(item);
   yield call(removeItem, item);

@@ -20,7 +20,7 @@ export function* getEditableItem(ticketId) {
 }
 
 /** The state changes only after the write, so the app never shows what a kill would lose. */
-export function* saveItem(item) {
+function* saveItem(item) {
   yield call(writeRecord, 'queue', item.ticket.id, item);
   yield put(itemSaved(item));
 }

@@ -6,7 +6,7 @@ import { CodedError, createNetworkError } from '../../services/errors';
 import { callApi, callStorage } from '../effects';
 import { photoProgressed, uploadAdvanced } from './slice';
 
-/** Accepts only a reply about this revision of this ticket, and records how far it has come. */
+/** Accepts only a reply about this revision of this ticket, and records its storedPhotoCount. */
 function* acceptReply(ticket, storedTicket) {
   if (storedTicket.id !== ticket.id || storedTicket.revision !== ticket.revision) {
     throw createNetworkError(

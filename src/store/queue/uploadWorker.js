@@ -23,7 +23,7 @@ const WAKE_TRIGGERS = [itemSaved, attemptsForced, draftRemoved, networkRestored,
   (actionCreator) => actionCreator.type,
 );
 
-/** NetInfo lags behind the radio, so a failure is charged to the ticket only if /ready answers. */
+/** NetInfo's state can be stale, so a failure counts as an attempt only if /ready responds. */
 function* checkServerReachable() {
   const api = yield getContext('api');
   const isReachable = yield call(callOptional, callApi, api.checkReady);

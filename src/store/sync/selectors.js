@@ -2,7 +2,7 @@ import { selectIsNetworkUp } from '../device/selectors';
 
 export const selectLastSyncedAt = (state) => state.cache.lastSyncedAt;
 
-/** The last sync of the loads outranks NetInfo, which can be wrong in both directions. */
+/** The last sync of the loads overrides NetInfo, which can be wrong in both directions. */
 export function selectIsOnline(state) {
   const outcome = state.sync.outcomes.loads;
   return outcome ? outcome !== 'unreachable' : selectIsNetworkUp(state);

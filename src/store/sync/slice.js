@@ -23,7 +23,7 @@ export const syncSlice = createSlice({
 
 export const { syncSucceeded, syncFailed } = syncSlice.actions;
 
-/** Whose data the persisted slices hold, and how old it is. */
+/** The driver id and the last sync time of the persisted slices. */
 export const cacheSlice = createSlice({
   name: 'cache',
   initialState: { driverId: null, lastSyncedAt: null },
@@ -40,7 +40,7 @@ export const cacheSlice = createSlice({
       }),
 });
 
-/** What belongs to the device, and outlasts a sign-out. */
+/** Device-level state, which a sign-out does not reset. */
 export const preferencesSlice = createSlice({
   name: 'preferences',
   initialState: { companyCode: '', clockOffsetMs: 0 },

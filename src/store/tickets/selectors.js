@@ -12,14 +12,14 @@ import { selectUnsentTickets } from '../queue/selectors';
 const RECENT_TEXT_COUNT = 4;
 const NO_TICKETS = [];
 
-const withCorrection = weakMapMemoize((ticket, correctedByTicketId) => ({
+const addCorrectionLink = weakMapMemoize((ticket, correctedByTicketId) => ({
   ...ticket,
   correctedByTicketId,
 }));
 
 /**
- * Server tickets and unsent ones, newest first. The device's copy wins until the server confirms
- * it, and a ticket keeps its identity while it is unchanged, so that memoized rows are skipped.
+ * Server tickets and unsent ones, newest first. The local copy takes precedence until the server
+ * confirms it. An unchanged ticket keeps its object identity, so that memoized rows are skipped.
  */
 export const selectTickets = createSelector(
   [(state) => state.tickets.entities, selectUnsentTickets],
@@ -29,7 +29,7 @@ export const selectTickets = createSelector(
       ticketsById.set(ticket.id, ticket);
       const original = serverTickets[ticket.correctsTicketId];
       if (original) {
-        ticketsById.set(original.id, withCorrection(original, ticket.id));
+        ticketsById.set(original.id, addCorrectionLink(original, ticket.id));
       }
     }
     // A correction has its original's capturedAt; the stable sort keeps it above the original.
