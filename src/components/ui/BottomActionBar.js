@@ -8,7 +8,7 @@ import { SIZES, SPACING, useColors } from '../../theme';
  * Holds a screen's main actions above the bottom safe area. Toasts stay above it.
  * `isNarrow` aligns the actions with the column of a narrow ScreenContainer.
  */
-export function BottomActionBar({ isNarrow = false, style, children }) {
+export function BottomActionBar({ isNarrow = false, children }) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
@@ -21,7 +21,7 @@ export function BottomActionBar({ isNarrow = false, style, children }) {
     paddingBottom: Math.max(insets.bottom, SPACING.md),
   };
   return (
-    <View onLayout={handleLayout} style={[styles.bar, barStyle, style]}>
+    <View onLayout={handleLayout} style={[styles.bar, barStyle]}>
       {children}
     </View>
   );

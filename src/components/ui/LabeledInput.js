@@ -15,7 +15,6 @@ export function LabeledInput({
   isInvalid = Boolean(error),
   hint,
   suffix,
-  trailing,
   isMono = false,
   isPassword = false,
   style,
@@ -77,7 +76,6 @@ export function LabeledInput({
             onPress={() => setIsRevealed(!isRevealed)}
           />
         )}
-        {trailing}
       </View>
       <FieldError message={error} />
       {!error && Boolean(hint) && (
@@ -98,7 +96,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADII.input,
   },
-  // The border takes the padding's point, so the text does not move.
+  // The extra border width replaces the padding, so the text does not move.
   emphasizedFrame: { padding: 0, borderWidth: 2 },
   input: {
     flex: 1,

@@ -2,23 +2,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADII, useColors } from '../../theme';
 
-/** Without `label` the bar is decorative, for use beside text that states the progress. */
-export function ProgressBar({ fraction, label, style }) {
+/** Decorative, for use beside text that states the progress. */
+export function ProgressBar({ fraction, style }) {
   const colors = useColors();
   const percent = Math.round(Math.min(Math.max(fraction, 0), 1) * 100);
-  const accessibilityProps = label && {
-    accessible: true,
-    role: 'progressbar',
-    'aria-label': label,
-    'aria-valuemin': 0,
-    'aria-valuemax': 100,
-    'aria-valuenow': percent,
-  };
   return (
-    <View
-      {...accessibilityProps}
-      style={[styles.track, { backgroundColor: colors.progressTrack }, style]}
-    >
+    <View style={[styles.track, { backgroundColor: colors.progressTrack }, style]}>
       <View style={[styles.track, { width: `${percent}%`, backgroundColor: colors.focus }]} />
     </View>
   );

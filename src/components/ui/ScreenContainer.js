@@ -15,7 +15,6 @@ export function ScreenContainer({
   isScrollable = true,
   isNarrow = false,
   contentStyle,
-  scrollRef,
   children,
   ...scrollProps
 }) {
@@ -42,7 +41,6 @@ export function ScreenContainer({
       <View style={columnStyle}>{header}</View>
       {isScrollable ? (
         <ScrollView
-          ref={scrollRef}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             styles.content,

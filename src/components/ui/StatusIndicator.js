@@ -37,9 +37,9 @@ export function TonalLabel({ tone, icon, label, style }) {
 }
 
 /** Shows a load status or a ticket status as an icon and a word. */
-export function StatusIndicator({ status, style }) {
+export function StatusIndicator({ status }) {
   const { tone, icon } = STATUS_APPEARANCES[status];
-  return <TonalLabel tone={tone} icon={icon} label={translateStatus(status)} style={style} />;
+  return <TonalLabel tone={tone} icon={icon} label={translateStatus(status)} />;
 }
 
 const styles = StyleSheet.create({
