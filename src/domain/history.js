@@ -10,7 +10,7 @@ export function sortNewestFirst(items, getTimestamp) {
 }
 
 /** Groups items, which must be sorted newest first, by the device's calendar day. */
-export function groupByDay(items, getTimestamp) {
+export function groupByCalendarDay(items, getTimestamp) {
   const groups = [];
   for (const item of items) {
     const timeMs = Date.parse(getTimestamp(item));

@@ -1,4 +1,4 @@
-import { findDuplicateTicket, getTicketTotals, groupByDay } from './history';
+import { findDuplicateTicket, getTicketTotals, groupByCalendarDay } from './history';
 
 function buildTicket(fields) {
   return { id: 'a', ticketNumber: 'T-100', loadId: null, status: 'submitted', ...fields };
@@ -59,10 +59,10 @@ describe('findDuplicateTicket', () => {
   });
 });
 
-test("groupByDay splits at the device's midnight", () => {
+test("groupByCalendarDay splits at the device's midnight", () => {
   const times = [new Date(2027, 0, 11, 0, 0), new Date(2027, 0, 10, 23, 59), new Date(2027, 0, 10)];
 
-  const groups = groupByDay(times, (time) => time.toISOString());
+  const groups = groupByCalendarDay(times, (time) => time.toISOString());
 
   expect(groups.map(({ data }) => data.length)).toEqual([1, 2]);
 });

@@ -1,6 +1,7 @@
 export { useAnnouncement } from './useAnnouncement';
 export { useCommand } from './useCommand';
 export { useDayStartMs, useMinuteStartMs } from './useCurrentTime';
+export { useDispatchWithErrorToast } from './useDispatchWithErrorToast';
 export { useIsLargeText } from './useIsLargeText';
 export { useIsNarrowLayout } from './useIsNarrowLayout';
 export { useIsWideLayout } from './useIsWideLayout';

@@ -125,7 +125,7 @@ export function formatDistance(distanceKm) {
 }
 
 /** `31 min` or `1 h 5 min` */
-export function formatDuration(durationMin) {
+export function formatMinutes(durationMin) {
   const totalMinutes = Math.max(1, Math.round(durationMin));
   const hours = Math.floor(totalMinutes / MINUTES_PER_HOUR);
   const minutes = totalMinutes % MINUTES_PER_HOUR;
@@ -137,4 +137,9 @@ export function formatDuration(durationMin) {
 /** `L-2041 · 7:30 AM`: joins the parts that are present. */
 export function joinDetails(...parts) {
   return parts.filter(Boolean).join(' · ');
+}
+
+/** Joins the parts that are present with commas, at which a screen reader pauses. */
+export function joinAccessibleName(...parts) {
+  return parts.filter(Boolean).join(', ');
 }

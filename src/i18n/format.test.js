@@ -1,36 +1,24 @@
-import { getLocales } from 'expo-localization';
-
-import { refreshDeviceLocale } from './deviceLocale';
+import { setDeviceLocale } from '../../test/deviceSettings';
 import { translateErrorCode } from './errorText';
 import {
   formatDateTime,
   formatDayLabel,
   formatDistance,
-  formatDuration,
+  formatMinutes,
   formatQuantity,
   formatShortDateTime,
   formatTons,
 } from './format';
 import { getLanguage } from './index';
 
-jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
-
 const NOW_MS = new Date(2027, 0, 11, 9, 6).getTime();
-
-function setLocale(languageTag, measurementSystem = null) {
-  const [languageCode, regionCode] = languageTag.split('-');
-  getLocales.mockReturnValue([{ languageTag, languageCode, regionCode, measurementSystem }]);
-  refreshDeviceLocale();
-}
-
-beforeEach(() => setLocale('en-US'));
 
 test.each([
   ['es-MX', 'es'],
   ['en-GB', 'en'],
   ['fr-CA', 'en'],
 ])('the language for %s is %s', (languageTag, expectedLanguage) => {
-  setLocale(languageTag);
+  setDeviceLocale(languageTag);
 
   expect(getLanguage()).toBe(expectedLanguage);
 });
@@ -48,7 +36,7 @@ test.each([
   ['es-MX', '45,280.50'],
   ['es-ES', '45.280,50'],
 ])('uses the separators of %s', (languageTag, expectedText) => {
-  setLocale(languageTag);
+  setDeviceLocale(languageTag);
 
   expect(formatTons(45280.5)).toBe(expectedText);
 });
@@ -89,7 +77,7 @@ test.each([
   ['en-US', null, 27, '17 mi'],
   ['es-MX', null, 27, '27 km'],
 ])('in %s with the measurement system %s, %p km is %s', (languageTag, system, km, expectedText) => {
-  setLocale(languageTag, system);
+  setDeviceLocale(languageTag, { measurementSystem: system });
 
   expect(formatDistance(km)).toBe(expectedText);
 });
@@ -99,7 +87,7 @@ test.each([
   [31, '31 min'],
   [119.7, '2 h 0 min'],
 ])('formats %p minutes as %s', (durationMin, expectedText) => {
-  expect(formatDuration(durationMin)).toBe(expectedText);
+  expect(formatMinutes(durationMin)).toBe(expectedText);
 });
 
 test('an unknown error code gets the generic text', () => {

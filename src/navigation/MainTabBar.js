@@ -6,6 +6,7 @@ import { useSelector } from 'react-redux';
 import { CountBadge, Icon, PressableArea, ThemedText, useListPaneWidth } from '../components/ui';
 import { useToastClearance } from '../hooks';
 import { translate } from '../i18n';
+import { joinAccessibleName } from '../i18n/format';
 import { selectQueueCounts } from '../store/queue/selectors';
 import { RADII, SIZES, SPACING, useColors } from '../theme';
 import { ROUTES } from './routeNames';
@@ -23,13 +24,11 @@ function TabButton({ routeName, isSelected, unsentCount = 0, needsAction = false
   const colors = useColors();
   const { icon, labelKey } = TABS[routeName];
   const color = isSelected ? 'primary' : 'onSurfaceVariant';
-  const accessibleName = [
+  const accessibleName = joinAccessibleName(
     translate(labelKey),
     unsentCount > 0 && translate('common.tabs.unsentTickets', { count: unsentCount }),
     needsAction && translate('common.tabs.needsAction'),
-  ]
-    .filter(Boolean)
-    .join(', ');
+  );
 
   return (
     <PressableArea

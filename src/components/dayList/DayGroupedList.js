@@ -43,7 +43,7 @@ function PageFooter({ failureText, retryAction }) {
 
 /**
  * A virtualized list of synced items by day, with its loading, failed, offline and paging states.
- * `dayGroups` comes from groupByDay, and `getDayDetail(group)` gives the text beside each heading.
+ * `dayGroups` comes from groupByCalendarDay. `getDayDetail(group)` is the text beside a heading.
  * `placeholder` holds the ListPlaceholder props for a list that is known to be empty.
  * `textKeys` names the strings `offline`, `failedTitle`, `olderFailed` and `olderOffline`.
  */

@@ -8,6 +8,7 @@ import {
   formatShortDateTime,
   formatTime,
   formatTonsWithUnit,
+  joinAccessibleName,
   joinDetails,
 } from '../../i18n/format';
 import { RADII, SPACING, TONES, useColors } from '../../theme';
@@ -82,10 +83,13 @@ export const TicketRow = memo(function TicketRow({
   const details = getDetails(ticket, showsLoadNumber);
   const netWeight = typeof ticket.netTons === 'number' && formatTonsWithUnit(ticket.netTons);
   const remarks = getRemarks(ticket);
-  const label = [getTicketName(ticket), translateStatus(ticket.status), details, netWeight]
-    .concat(remarks.map((remark) => remark.text))
-    .filter(Boolean)
-    .join(', ');
+  const label = joinAccessibleName(
+    getTicketName(ticket),
+    translateStatus(ticket.status),
+    details,
+    netWeight,
+    ...remarks.map((remark) => remark.text),
+  );
 
   return (
     <Card

@@ -2,6 +2,7 @@ import { useDispatch } from 'react-redux';
 
 import { LabeledInput } from '../../components/ui';
 import { translate } from '../../i18n';
+import { goBackIfFocused } from '../../navigation/goBackIfFocused';
 import { changePassword } from '../../store/auth/commands';
 import { showToast } from '../../store/toast/slice';
 import { NewPasswordInput } from './CredentialInputs';
@@ -15,9 +16,7 @@ export function ChangePasswordScreen({ navigation }) {
     createCommand: changePassword,
     onSuccess: () => {
       dispatch(showToast({ textKey: 'auth.change.done', tone: 'success' }));
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
+      goBackIfFocused(navigation);
     },
   });
 

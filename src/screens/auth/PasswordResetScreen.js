@@ -5,6 +5,7 @@ import { Button, LabeledInput } from '../../components/ui';
 import { normalizeResetCode, RESET_CODE_LENGTH } from '../../domain/credentials';
 import { useCommand } from '../../hooks';
 import { translate } from '../../i18n';
+import { goBackIfFocused } from '../../navigation/goBackIfFocused';
 import { confirmPasswordReset, requestPasswordReset } from '../../store/auth/commands';
 import { showToast } from '../../store/toast/slice';
 import { AccountInputs, NewPasswordInput } from './CredentialInputs';
@@ -94,9 +95,7 @@ export function PasswordResetScreen({ navigation, route }) {
 
   function handlePasswordSaved() {
     dispatch(showToast({ textKey: 'auth.reset.done', tone: 'success' }));
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    goBackIfFocused(navigation);
   }
 
   return isCodeRequested ? (

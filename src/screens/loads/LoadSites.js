@@ -3,12 +3,13 @@ import Svg, { Line } from 'react-native-svg';
 
 import { ThemedText } from '../../components/ui';
 import { translate } from '../../i18n';
+import { joinAccessibleName } from '../../i18n/format';
 import { RADII, SPACING, useColors } from '../../theme';
 
 const MARKER_SIZE = 14;
 
 export function getSiteDescription(labelKey, site) {
-  return [translate(labelKey), site.name, site.address].filter(Boolean).join(', ');
+  return joinAccessibleName(translate(labelKey), site.name, site.address);
 }
 
 function SiteText({ labelKey, site }) {

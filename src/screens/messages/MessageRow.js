@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import { Card, IconTile, ThemedText, TonalLabel } from '../../components/ui';
 import { useIsLargeText } from '../../hooks';
 import { translate } from '../../i18n';
-import { formatTime, joinDetails } from '../../i18n/format';
+import { formatTime, joinAccessibleName, joinDetails } from '../../i18n/format';
 import { getMessageText } from '../../i18n/messageText';
 import { selectLoadRemoval } from '../../store/loads/selectors';
 import { RADII, SPACING, useColors } from '../../theme';
@@ -39,9 +39,13 @@ export const MessageRow = memo(function MessageRow({ message, onPress }) {
   const isLoadInTitle = Boolean(message.params?.loadNumber);
   const details = joinDetails(!isLoadInTitle && loadNumber, formatTime(message.sentAt));
   const removalText = removalReason && translate(REMOVAL_TEXT_KEYS[removalReason]);
-  const label = [!isRead && translate('messages.unread'), title, body, removalText, details]
-    .filter(Boolean)
-    .join(', ');
+  const label = joinAccessibleName(
+    !isRead && translate('messages.unread'),
+    title,
+    body,
+    removalText,
+    details,
+  );
 
   const controlProps =
     !isRead || loadId || ticketId

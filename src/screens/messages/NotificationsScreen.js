@@ -10,13 +10,13 @@ import {
   ThemedText,
   TitleBar,
 } from '../../components/ui';
-import { groupByDay } from '../../domain/history';
+import { groupByCalendarDay } from '../../domain/history';
+import { useDispatchWithErrorToast } from '../../hooks';
 import { translate } from '../../i18n';
 import { getLinkedRoute } from '../../navigation/getLinkedRoute';
 import { fetchOlderMessages, markMessagesRead } from '../../store/messages/commands';
 import { selectHasOlderMessages, selectMessages } from '../../store/messages/selectors';
 import { selectSyncStatus } from '../../store/sync/selectors';
-import { showToast } from '../../store/toast/slice';
 import { SIZES, SPACING } from '../../theme';
 import { MessageRow } from './MessageRow';
 
@@ -47,22 +47,21 @@ function MarkAllReadButton({ onPress }) {
 
 export function NotificationsScreen({ navigation }) {
   const dispatch = useDispatch();
+  const dispatchWithErrorToast = useDispatchWithErrorToast();
   const messages = useSelector(selectMessages);
   const hasOlderMessages = useSelector(selectHasOlderMessages);
   const syncStatus = useSelector((state) => selectSyncStatus(state, 'messages'));
 
-  const dayGroups = useMemo(() => groupByDay(messages, (message) => message.sentAt), [messages]);
+  const dayGroups = useMemo(
+    () => groupByCalendarDay(messages, (message) => message.sentAt),
+    [messages],
+  );
   const unreadIds = messages.filter((message) => !message.read).map((message) => message.id);
   const fetchOlderPage = useCallback(() => dispatch(fetchOlderMessages()), [dispatch]);
 
   const markRead = useCallback(
-    async (messageIds) => {
-      const { errorCode } = await dispatch(markMessagesRead({ messageIds }));
-      if (errorCode) {
-        dispatch(showToast({ errorCode, tone: 'error' }));
-      }
-    },
-    [dispatch],
+    (messageIds) => dispatchWithErrorToast(markMessagesRead({ messageIds })),
+    [dispatchWithErrorToast],
   );
 
   const openMessage = useCallback(
@@ -112,7 +111,7 @@ export function NotificationsScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  // The first day heading brings its own top padding.
+  // The first day heading has its own top padding.
   content: { marginTop: -SPACING.sm },
   markAllButton: { minHeight: SIZES.touchTarget, justifyContent: 'center' },
 });

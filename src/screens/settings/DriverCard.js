@@ -8,7 +8,7 @@ import { joinDetails } from '../../i18n/format';
 import { selectCompany, selectDriver } from '../../store/auth/selectors';
 import { RADII, SIZES, useColors } from '../../theme';
 
-function getInitials(displayName) {
+function abbreviateName(displayName) {
   const [firstWord, ...otherWords] = displayName.trim().split(/\s+/);
   return [firstWord, ...otherWords.slice(-1)]
     .map(([firstCharacter = '']) => firstCharacter.toUpperCase())
@@ -31,7 +31,7 @@ export function DriverCard() {
       {!isLargeText && (
         <View aria-hidden style={[styles.avatar, { backgroundColor: colors.primary }]}>
           <ThemedText variant="title" color="onPrimary" allowFontScaling={false}>
-            {getInitials(displayName)}
+            {abbreviateName(displayName)}
           </ThemedText>
         </View>
       )}

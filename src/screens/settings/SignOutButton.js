@@ -12,7 +12,7 @@ import { showToast } from '../../store/toast/slice';
 /** Asks first. Discarding unsent tickets cannot be undone, so that takes a second confirmation. */
 export function SignOutButton({ style }) {
   const dispatch = useDispatch();
-  const { totalCount: count } = useSelector(selectQueueCounts);
+  const { totalCount: unsentCount } = useSelector(selectQueueCounts);
   const hasUnsentStatus = useSelector(selectHasUnsentLoadStatus);
   const [runSignOut, isSigningOut] = useCommand(signOut);
   const [sheetStep, setSheetStep] = useState(null);
@@ -35,7 +35,7 @@ export function SignOutButton({ style }) {
   }
 
   function getSheetProps() {
-    if (count === 0) {
+    if (unsentCount === 0) {
       return {
         title: translate('settings.signOut.title'),
         message: getMessage('settings.signOut.message'),
@@ -47,7 +47,7 @@ export function SignOutButton({ style }) {
     );
     if (sheetStep === 'confirmDiscard') {
       return {
-        title: translate('settings.signOut.discardTitle', { count }),
+        title: translate('settings.signOut.discardTitle', { count: unsentCount }),
         message: translate('settings.signOut.discardMessage'),
         // The order differs from the first step, so that a double tap does not discard.
         actions: [
@@ -57,7 +57,7 @@ export function SignOutButton({ style }) {
       };
     }
     return {
-      title: translate('settings.signOut.queuedTitle', { count }),
+      title: translate('settings.signOut.queuedTitle', { count: unsentCount }),
       message: getMessage('settings.signOut.queuedMessage'),
       actions: [
         keepAction,

@@ -17,7 +17,7 @@ import { ROUTES } from '../../../navigation/routeNames';
 import { changeLoadStatus } from '../../../store/loads/commands';
 import { NavigateSheet } from './NavigateSheet';
 
-// Mark Delivered replaces Mark Loaded under the finger, so a double tap would do both.
+// Mark Delivered replaces Mark Loaded at the same position, so a double tap would do both.
 const DOUBLE_TAP_INTERVAL_MS = 700;
 const SINGLE_ROW_MIN_WIDTH = 700;
 

@@ -31,7 +31,7 @@ function LoadRequest({ loadId, onRetry }) {
   );
 }
 
-/** Stands in for a load that a notification or a ticket links to, until it has been fetched. */
+/** The placeholder for a load that a notification or a ticket links to, until it is fetched. */
 export function UncachedLoad({ loadId, removal }) {
   const [attemptCount, setAttemptCount] = useState(1);
   return removal ? (

@@ -1,9 +1,10 @@
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { getRouteKey } from '../../../domain/loadChanges';
 import { hasCoordinates } from '../../../domain/mapsUrls';
 import { translate } from '../../../i18n';
-import { formatDistance, formatDuration } from '../../../i18n/format';
+import { formatDistance, formatMinutes } from '../../../i18n/format';
 import { fetchRouteEstimate } from '../../../store/loads/commands';
 import { selectRouteEstimate } from '../../../store/loads/selectors';
 import { selectIsOnline } from '../../../store/sync/selectors';
@@ -14,7 +15,7 @@ export function useRouteEstimate({ id: loadId, pickup, delivery }) {
   const isOnline = useSelector(selectIsOnline);
   const estimate = useSelector((state) => selectRouteEstimate(state, loadId));
   const isRoutable = hasCoordinates(pickup) && hasCoordinates(delivery);
-  const requestKey = [isOnline, pickup.lat, pickup.lng, delivery.lat, delivery.lng].join();
+  const requestKey = `${isOnline},${getRouteKey({ pickup, delivery })}`;
   const [settledRequestKey, setSettledRequestKey] = useState(null);
 
   useEffect(() => {
@@ -35,7 +36,7 @@ export function useRouteEstimate({ id: loadId, pickup, delivery }) {
   if (isRoutable && estimate) {
     const text = translate('loads.route.estimate', {
       distance: formatDistance(estimate.distanceKm),
-      duration: formatDuration(estimate.durationMin),
+      duration: formatMinutes(estimate.durationMin),
     });
     return { isAvailable: true, text };
   }

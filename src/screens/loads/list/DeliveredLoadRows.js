@@ -38,7 +38,7 @@ export const DeliveredLoadRow = memo(function DeliveredLoadRow({
   );
 });
 
-/** Stands for a group's delivered loads, and expands or collapses them. */
+/** Summarizes a group's delivered loads, and expands or collapses them. */
 export function DeliveredSummaryRow({ loadCount, missingTicketCount, isExpanded, onPress }) {
   const hasMissingTicket = missingTicketCount > 0;
   return (

@@ -9,7 +9,7 @@ import {
   translateStatus,
 } from '../../../components/ui';
 import { translate } from '../../../i18n';
-import { formatQuantity, formatShortDateTime } from '../../../i18n/format';
+import { formatQuantity, formatShortDateTime, joinAccessibleName } from '../../../i18n/format';
 import { SPACING } from '../../../theme';
 import { LoadMaterial } from '../LoadMaterial';
 import { getSiteDescription, LoadSites } from '../LoadSites';
@@ -59,7 +59,7 @@ export const LoadCard = memo(function LoadCard({
 }) {
   const truckNumber = load.truckNumber ?? driverTruckNumber;
   const scheduledText = formatShortDateTime(load.scheduledAt, dayStartMs);
-  const accessibleName = [
+  const accessibleName = joinAccessibleName(
     `${translate('loads.load')} ${load.loadNumber}`,
     scheduledText,
     translateStatus(load.status),
@@ -68,9 +68,7 @@ export const LoadCard = memo(function LoadCard({
     getSiteDescription('loads.pickup', load.pickup),
     getSiteDescription('loads.delivery', load.delivery),
     load.dispatchNote,
-  ]
-    .filter(Boolean)
-    .join(', ');
+  );
 
   return (
     <PerforatedCard

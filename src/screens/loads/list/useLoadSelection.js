@@ -6,7 +6,7 @@ import { selectLoadRemoval } from '../../../store/loads/selectors';
 
 /**
  * Returns `[selectedLoadId, setSelectedLoadId]` for the detail pane, starting at the current load.
- * The selection survives a status change or a removal, and moves on once its load has aged out.
+ * The selection survives a status change or a removal, and resets once its load has expired.
  */
 export function useLoadSelection(groups) {
   const [selectedLoadId, setSelectedLoadId] = useState(null);

@@ -1,10 +1,9 @@
 import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { useDispatch } from 'react-redux';
 
+import { useDispatchWithErrorToast } from '../../../hooks';
 import { discardDraft } from '../../../store/drafts/commands';
-import { showToast } from '../../../store/toast/slice';
 
 /**
  * Intercepts every exit (Close, Android's back button, the iOS swipe) from a changed draft until
@@ -12,7 +11,7 @@ import { showToast } from '../../../store/toast/slice';
  * an exit calls it instead.
  */
 export function useExitGuard({ draft, isFinished, onBack }) {
-  const dispatch = useDispatch();
+  const dispatchWithErrorToast = useDispatchWithErrorToast();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const [interceptedAction, setInterceptedAction] = useState(null);
@@ -37,11 +36,10 @@ export function useExitGuard({ draft, isFinished, onBack }) {
     }
   }, [isFinished, isFocused, navigation]);
 
-  async function confirmExit() {
+  function confirmExit() {
     confirmedActionRef.current = interceptedAction;
     setInterceptedAction(null);
-    const { errorCode } = await dispatch(discardDraft({ ticketId: draft.ticketId }));
-    if (errorCode) dispatch(showToast({ errorCode, tone: 'error' }));
+    dispatchWithErrorToast(discardDraft({ ticketId: draft.ticketId }));
   }
 
   return {

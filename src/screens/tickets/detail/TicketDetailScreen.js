@@ -1,22 +1,16 @@
-import { TicketDetailView } from './TicketDetailView';
+import { goBackIfFocused } from '../../../navigation/goBackIfFocused';
+import { TicketDetailPane } from './TicketDetailPane';
 
 export function TicketDetailScreen({ navigation, route }) {
   const { ticketId } = route.params;
 
-  // The driver may have left the screen while the deletion was being stored.
-  function leaveIfFocused() {
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
-  }
-
   return (
-    <TicketDetailView
+    <TicketDetailPane
       key={ticketId}
       ticketId={ticketId}
       onBack={() => navigation.goBack()}
       onShowTicket={(linkedTicketId) => navigation.setParams({ ticketId: linkedTicketId })}
-      onDeleted={leaveIfFocused}
+      onDeleted={() => goBackIfFocused(navigation)}
     />
   );
 }

@@ -3,7 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { DayGroupedList } from '../../../components/dayList/DayGroupedList';
 import { TicketRow } from '../../../components/tickets/TicketRow';
-import { groupByDay, isDeviceOnlyStatus } from '../../../domain/history';
+import { groupByCalendarDay, isDeviceOnlyStatus } from '../../../domain/history';
 import { selectSyncStatus } from '../../../store/sync/selectors';
 import { fetchOlderTickets } from '../../../store/tickets/commands';
 import { selectHistory, selectTicketsById } from '../../../store/tickets/selectors';
@@ -24,7 +24,10 @@ export function HistoryList({ query, selectedTicketId, placeholder, onOpenTicket
     isDeviceOnlyStatus(query.status) ? 'ready' : selectSyncStatus(state, 'tickets'),
   );
 
-  const dayGroups = useMemo(() => groupByDay(tickets, (ticket) => ticket.capturedAt), [tickets]);
+  const dayGroups = useMemo(
+    () => groupByCalendarDay(tickets, (ticket) => ticket.capturedAt),
+    [tickets],
+  );
   const fetchOlderPage = useCallback(() => dispatch(fetchOlderTickets(query)), [dispatch, query]);
 
   const getDayDetail = useMemo(() => {

@@ -12,7 +12,7 @@ import { useIsWideLayout } from '../../../hooks';
 import { translate } from '../../../i18n';
 import { ROUTES } from '../../../navigation/routeNames';
 import { selectHistory } from '../../../store/tickets/selectors';
-import { TicketDetailView } from '../detail/TicketDetailView';
+import { TicketDetailPane } from '../detail/TicketDetailPane';
 import { HistoryList } from './HistoryList';
 import { getHistoryPlaceholder } from './historyPlaceholder';
 import { SearchField } from './SearchField';
@@ -87,7 +87,7 @@ export function HistoryScreen({ navigation }) {
   );
 
   const detail = selectedTicketId ? (
-    <TicketDetailView
+    <TicketDetailPane
       key={selectedTicketId}
       ticketId={selectedTicketId}
       onShowTicket={setSelectedTicketId}

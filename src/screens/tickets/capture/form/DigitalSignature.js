@@ -5,7 +5,7 @@ import { Card, FieldError, Icon, PressableArea, ThemedText } from '../../../../c
 import { translate } from '../../../../i18n';
 import { RADII, SIZES, SPACING, useColors } from '../../../../theme';
 import { getErrorText } from './fieldText';
-import { TextField } from './TextField';
+import { FormTextInput } from './FormTextInput';
 
 /** The whole row is the switch: a native Switch alone is below the minimum touch target. */
 function DigitalSwitch({ isOn, onPress }) {
@@ -58,7 +58,7 @@ export const DigitalSignature = memo(function DigitalSignature({
             <ThemedText style={styles.fill}>{translate('capture.digital.confirmation')}</ThemedText>
           </PressableArea>
           <FieldError message={getErrorText('isConfirmed', confirmationErrorName)} />
-          <TextField
+          <FormTextInput
             isLast
             field="signatureName"
             value={signatureName}

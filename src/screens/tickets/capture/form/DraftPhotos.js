@@ -1,12 +1,11 @@
 import { memo, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { useDispatch } from 'react-redux';
 
 import { PhotoViewer } from '../../../../components/tickets/PhotoViewer';
 import { ConfirmationSheet, FieldError, NoticeBanner } from '../../../../components/ui';
+import { useDispatchWithErrorToast } from '../../../../hooks';
 import { translate } from '../../../../i18n';
 import { removeDraftPhoto } from '../../../../store/drafts/commands';
-import { showToast } from '../../../../store/toast/slice';
 import { SPACING } from '../../../../theme';
 import { getErrorText } from './fieldText';
 import { PhotoPreview } from './PhotoPreview';
@@ -33,7 +32,7 @@ export const DraftPhotos = memo(function DraftPhotos({
   hasPreview,
   onAddPhoto,
 }) {
-  const dispatch = useDispatch();
+  const dispatchWithErrorToast = useDispatchWithErrorToast();
   const [selectedIndex, setSelectedIndex] = useState(0);
   const [enlargedIndex, setEnlargedIndex] = useState(null);
   const [photoKeyToRemove, setPhotoKeyToRemove] = useState(null);
@@ -50,12 +49,9 @@ export const DraftPhotos = memo(function DraftPhotos({
     setPhotoKeyToRemove(photoKey);
   }
 
-  async function removePhoto() {
+  function removePhoto() {
     setPhotoKeyToRemove(null);
-    const { errorCode } = await dispatch(
-      removeDraftPhoto({ ticketId, photoKey: photoKeyToRemove }),
-    );
-    if (errorCode) dispatch(showToast({ errorCode, tone: 'error' }));
+    dispatchWithErrorToast(removeDraftPhoto({ ticketId, photoKey: photoKeyToRemove }));
   }
 
   return (

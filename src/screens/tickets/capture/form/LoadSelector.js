@@ -1,25 +1,14 @@
-import dayjs from 'dayjs';
 import { memo, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 
 import { Card, ModalSheet, OptionRow } from '../../../../components/ui';
-import { useMinuteStartMs } from '../../../../hooks';
+import { sortLoadsByRelevance } from '../../../../domain/loadRelevance';
+import { useDispatchWithErrorToast, useMinuteStartMs } from '../../../../hooks';
 import { translate } from '../../../../i18n';
 import { formatDateTime, joinDetails } from '../../../../i18n/format';
 import { attachDraftLoad } from '../../../../store/drafts/commands';
 import { selectLoads } from '../../../../store/loads/selectors';
-import { showToast } from '../../../../store/toast/slice';
-
-/** A ticket is for a haul that has happened, so loads of later days come last. */
-function sortByRelevance(loads, nowMs) {
-  const isLaterDay = (load) => Number(dayjs(load.scheduledAt).isAfter(nowMs, 'day'));
-  const getDistanceMs = (load) => Math.abs(Date.parse(load.scheduledAt) - nowMs);
-  return [...loads].sort(
-    (left, right) =>
-      isLaterDay(left) - isLaterDay(right) || getDistanceMs(left) - getDistanceMs(right),
-  );
-}
 
 function LoadOptions({ loads, attachedLoadId, onSelect }) {
   const nowMs = useMinuteStartMs();
@@ -35,7 +24,7 @@ function LoadOptions({ loads, attachedLoadId, onSelect }) {
           onPress={() => onSelect(null)}
         />
       )}
-      {sortByRelevance(loads, nowMs).map((load) => (
+      {sortLoadsByRelevance(loads, nowMs).map((load) => (
         <OptionRow
           key={load.id}
           icon="cube-outline"
@@ -50,7 +39,7 @@ function LoadOptions({ loads, attachedLoadId, onSelect }) {
 }
 
 export const LoadSelector = memo(function LoadSelector({ ticketId, attachedLoad }) {
-  const dispatch = useDispatch();
+  const dispatchWithErrorToast = useDispatchWithErrorToast();
   const loads = useSelector(selectLoads);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
@@ -61,10 +50,9 @@ export const LoadSelector = memo(function LoadSelector({ ticketId, attachedLoad 
     setIsSheetOpen(true);
   }
 
-  async function attachLoad(loadId) {
+  function attachLoad(loadId) {
     setIsSheetOpen(false);
-    const { errorCode } = await dispatch(attachDraftLoad({ ticketId, loadId }));
-    if (errorCode) dispatch(showToast({ errorCode, tone: 'error' }));
+    dispatchWithErrorToast(attachDraftLoad({ ticketId, loadId }));
   }
 
   return (

@@ -5,8 +5,8 @@ import { translate } from '../../../../i18n';
 import { selectRecentTexts } from '../../../../store/tickets/selectors';
 import { DigitalSignature } from './DigitalSignature';
 import { DuplicateWarning } from './DuplicateWarning';
+import { FormTextInput } from './FormTextInput';
 import { LoadSelector } from './LoadSelector';
-import { TextField } from './TextField';
 import { WeightCard } from './WeightCard';
 
 // Most ticket numbers are digits, but letters and dashes must be reachable.
@@ -37,7 +37,7 @@ export function TicketFields({ draft, form, fieldFocus }) {
 
   return (
     <>
-      <TextField
+      <FormTextInput
         {...getFieldProps('ticketNumber')}
         isMono
         autoFocus={values.ticketNumber === ''}
@@ -63,10 +63,10 @@ export function TicketFields({ draft, form, fieldFocus }) {
         onChangeEditedField={form.setEditedWeightField}
       />
       {!draft.isLoadFixed && <LoadSelector ticketId={ticketId} attachedLoad={load} />}
-      {!load && <TextField {...getOptionalFieldProps('pickupText')} />}
-      {!load && <TextField {...getOptionalFieldProps('deliveryText')} />}
-      <TextField {...getOptionalFieldProps('material')} />
-      <TextField
+      {!load && <FormTextInput {...getOptionalFieldProps('pickupText')} />}
+      {!load && <FormTextInput {...getOptionalFieldProps('deliveryText')} />}
+      <FormTextInput {...getOptionalFieldProps('material')} />
+      <FormTextInput
         {...getFieldProps('note')}
         isLast
         multiline

@@ -16,7 +16,7 @@ import { WeightInput } from './WeightInput';
 // Below this width at 100% text, two columns would clip "72,460".
 const TWO_COLUMN_MIN_WIDTH = 360;
 
-/** `editedField` has text that the driver is still typing, so it is not yet converted or judged. */
+/** `editedField` is the field being typed in, whose text is not yet converted or validated. */
 export const WeightCard = memo(function WeightCard({
   gross,
   tare,

@@ -2,8 +2,7 @@ import { Button, ButtonRow, FieldError, NoticeBanner } from '../../../../compone
 import { HIGH_WEIGHT_TONS, isHighWeight } from '../../../../domain/weights';
 import { translate } from '../../../../i18n';
 import { formatTonsWithUnit } from '../../../../i18n/format';
-import { getErrorText, getFieldLabel } from './fieldText';
-import { formatPounds } from './WeightInput';
+import { formatPounds, getErrorText, getFieldLabel } from './fieldText';
 
 /** The pounds question, the error or the high-weight notice of one weight, if it has any. */
 export function WeightFeedback({ field, weight, onChoose }) {

@@ -1,11 +1,7 @@
 import { LabeledInput } from '../../../../components/ui';
 import { translate } from '../../../../i18n';
-import { formatNumber, formatTons } from '../../../../i18n/format';
-import { getFieldLabel } from './fieldText';
-
-export function formatPounds(pounds) {
-  return translate('capture.weights.pounds', { amount: formatNumber(pounds) });
-}
+import { formatTons } from '../../../../i18n/format';
+import { formatPounds, getFieldLabel } from './fieldText';
 
 /** Typed pounds stay as typed while `isEditing`, and afterwards show as tons. */
 export function WeightInput({ field, entry, weight, isEditing, fieldFocus, ...inputProps }) {

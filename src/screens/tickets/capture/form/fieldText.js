@@ -1,6 +1,6 @@
 import { MAX_TEXT_LENGTHS } from '../../../../domain/ticketForm';
 import { translate } from '../../../../i18n';
-import { formatTons } from '../../../../i18n/format';
+import { formatNumber, formatTons } from '../../../../i18n/format';
 
 const EXAMPLE_TONS = 22.45;
 
@@ -37,6 +37,10 @@ const ERROR_KEYS = {
   fractional_pounds: 'capture.errors.fractionalPounds',
   exceeds_gross: 'capture.errors.exceedsGross',
 };
+
+export function formatPounds(pounds) {
+  return translate('capture.weights.pounds', { amount: formatNumber(pounds) });
+}
 
 export function getFieldLabel(field) {
   return translate(LABEL_KEYS[field]);

@@ -11,6 +11,7 @@ import {
   StatusIndicator,
   TitleBar,
 } from '../../../components/ui';
+import { getTicketActionNames } from '../../../domain/ticketActions';
 import { useIsLargeText, useIsNarrowLayout } from '../../../hooks';
 import { translate } from '../../../i18n';
 import { selectTicketById } from '../../../store/tickets/selectors';
@@ -18,14 +19,13 @@ import { SPACING } from '../../../theme';
 import { CorrectionLinks } from './CorrectionLinks';
 import { PhotoPager } from './PhotoPager';
 import { SignatureCard } from './SignatureCard';
-import { getTicketActionNames } from './ticketActionNames';
-import { TicketFields } from './TicketFields';
 import { TicketNotice } from './TicketNotice';
+import { TicketSummaryCard } from './TicketSummaryCard';
 import { UncachedTicket } from './UncachedTicket';
 import { useTicketActions } from './useTicketActions';
 
 /** One ticket with its actions: a whole screen on a phone, and History's detail pane on a tablet. */
-export function TicketDetailView({ ticketId, onBack, onShowTicket, onDeleted }) {
+export function TicketDetailPane({ ticketId, onBack, onShowTicket, onDeleted }) {
   const ticket = useSelector((state) => selectTicketById(state, ticketId));
   const isLargeText = useIsLargeText();
   const isNarrow = useIsNarrowLayout();
@@ -85,7 +85,7 @@ export function TicketDetailView({ ticketId, onBack, onShowTicket, onDeleted }) 
       <CorrectionLinks ticket={ticket} onShowTicket={onShowTicket} />
       {ticket.photoKeys.length > 0 && <PhotoPager ticket={ticket} />}
       {ticket.digital && <SignatureCard signatureName={ticket.signatureName} />}
-      {ticket.errorCode !== 'record_unreadable' && <TicketFields ticket={ticket} />}
+      {ticket.errorCode !== 'record_unreadable' && <TicketSummaryCard ticket={ticket} />}
       {inline && <Button variant="text" style={styles.inlineButton} {...buttonProps[inline]} />}
       {/* A ticket that the server has accepted meanwhile can no longer be deleted. */}
       {ticket.isLocal && confirmationProps && <ConfirmationSheet isOpen {...confirmationProps} />}

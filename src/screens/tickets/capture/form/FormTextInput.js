@@ -14,7 +14,7 @@ function filterSuggestions(recentTexts, typedText) {
 }
 
 /** The return key moves to the next input, unless `isLast`. Other props go to the input. */
-export const TextField = memo(function TextField({
+export const FormTextInput = memo(function FormTextInput({
   field,
   value,
   errorName,

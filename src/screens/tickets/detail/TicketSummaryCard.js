@@ -8,7 +8,7 @@ import { formatDateTime, formatTons } from '../../../i18n/format';
 import { ROUTES } from '../../../navigation/routeNames';
 import { SPACING } from '../../../theme';
 
-function Weight({ labelKey, tons, color }) {
+function WeightFigure({ labelKey, tons, color }) {
   const isNarrow = useIsNarrowLayout();
   const isEntered = typeof tons === 'number';
   return (
@@ -40,7 +40,7 @@ function TimestampValue({ labelKey, timestamp }) {
   );
 }
 
-export function TicketFields({ ticket }) {
+export function TicketSummaryCard({ ticket }) {
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
   const { loadId } = ticket;
@@ -72,9 +72,9 @@ export function TicketFields({ ticket }) {
   return (
     <PerforatedCard footer={fields}>
       <View style={[styles.weights, !isLargeText && styles.weightRow]}>
-        <Weight labelKey="tickets.detail.gross" tons={ticket.grossTons} />
-        <Weight labelKey="tickets.detail.tare" tons={ticket.tareTons} />
-        <Weight labelKey="tickets.detail.net" tons={ticket.netTons} color="primary" />
+        <WeightFigure labelKey="tickets.detail.gross" tons={ticket.grossTons} />
+        <WeightFigure labelKey="tickets.detail.tare" tons={ticket.tareTons} />
+        <WeightFigure labelKey="tickets.detail.net" tons={ticket.netTons} color="primary" />
       </View>
     </PerforatedCard>
   );
