@@ -1,10 +1,11 @@
-const STATUS_ORDER = ['assigned', 'loaded', 'delivered'];
+import { LOAD_STEPS } from './loadProgress';
+
 const TIME_FIELDS = { loaded: 'loadedAt', delivered: 'deliveredAt' };
 const DELIVERED_RETENTION_MS = 7 * 24 * 60 * 60_000;
 
 /** Applies a status change that waits to sync. Like the server, it only moves forward. */
 export function applyStatusChange(load, { status, changedAt }) {
-  return STATUS_ORDER.indexOf(status) > STATUS_ORDER.indexOf(load.status)
+  return LOAD_STEPS.indexOf(status) > LOAD_STEPS.indexOf(load.status)
     ? { ...load, status, [TIME_FIELDS[status]]: changedAt, hasPendingChange: true }
     : load;
 }
