@@ -151,6 +151,15 @@ describe('Submit', () => {
     expect(select(selectDrafts)).toEqual([]);
   });
 
+  test('leaves no toast over the next form', async () => {
+    const { dispatch, select, ticketId } = await launchWithDraft();
+    await dispatch(submitDraft({ ticketId }));
+
+    await dispatch(openDraft({}));
+
+    expect(select(selectToast)).toBeNull();
+  });
+
   test('refuses a ticket without a photo', async () => {
     const { fillDraft, dispatch } = await launchOffline();
     const ticketId = await fillDraft({}, { ticketNumber: 'T-100' });

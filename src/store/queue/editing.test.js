@@ -228,6 +228,15 @@ describe('a correction', () => {
     expect(getTicketTotals(select(selectTickets))).toEqual({ ticketCount: 1, netTons: 21.5 });
   });
 
+  test('replaces its original in the totals before the sync that follows its upload', async () => {
+    const { backend, queueTicket, select, original } = await launchWithOriginal('approved');
+    backend.injectFault({ route: 'GET /tickets', type: 'disconnect' });
+
+    await queueTicket({ correctsTicketId: original.id, netTons: 21.5 });
+
+    expect(getTicketTotals(select(selectTickets))).toEqual({ ticketCount: 1, netTons: 21.5 });
+  });
+
   test('leaves no photo behind when it is closed during the download', async () => {
     const { backend, device, dispatch, advanceTime, original } =
       await launchWithOriginal('rejected');

@@ -25,11 +25,12 @@ export const selectTickets = createSelector(
   [(state) => state.tickets.entities, selectUnsentTickets],
   (serverTickets, unsentTickets) => {
     const ticketsById = new Map(Object.entries(serverTickets));
-    for (const ticket of unsentTickets) {
-      ticketsById.set(ticket.id, ticket);
-      const original = serverTickets[ticket.correctsTicketId];
-      if (original) {
-        ticketsById.set(original.id, addCorrectionLink(original, ticket.id));
+    unsentTickets.forEach((ticket) => ticketsById.set(ticket.id, ticket));
+    // The original's own correctedByTicketId arrives only with the sync after the upload.
+    for (const { id, correctsTicketId, status, isLocal } of [...ticketsById.values()]) {
+      const original = ticketsById.get(correctsTicketId);
+      if (original && status !== 'rejected' && (isLocal || !original.correctedByTicketId)) {
+        ticketsById.set(original.id, addCorrectionLink(original, id));
       }
     }
     // A correction has its original's capturedAt; the stable sort keeps it above the original.

@@ -1,6 +1,7 @@
 import { createSlice, nanoid } from '@reduxjs/toolkit';
 
 import { changeReleased, changeRemoved } from '../changes/slice';
+import { draftCreated } from '../drafts/slice';
 
 function removeUndoToast(toast, { payload: changeId }) {
   return toast?.undoChangeId === changeId ? null : toast;
@@ -18,7 +19,11 @@ export const toastSlice = createSlice({
     dismissToast: (toast, { payload: id }) => (toast?.id === id ? null : toast),
   },
   extraReducers: (builder) =>
-    builder.addCase(changeReleased, removeUndoToast).addCase(changeRemoved, removeUndoToast),
+    builder
+      .addCase(changeReleased, removeUndoToast)
+      .addCase(changeRemoved, removeUndoToast)
+      // Over the next ticket's form, the previous ticket's "Queued" would be misread.
+      .addCase(draftCreated, (toast) => (toast?.textKey === 'sync.queued' ? null : toast)),
 });
 
 export const { showToast, dismissToast } = toastSlice.actions;
