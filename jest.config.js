@@ -29,6 +29,8 @@ function createProject(platform) {
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
+  // The default leaves one core idle, which on two cores is half of them.
+  maxWorkers: '100%',
   // The first render of a file transpiles React Native when the transform cache is cold.
   testTimeout: 60_000,
 };
