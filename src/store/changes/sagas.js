@@ -28,34 +28,32 @@ export const addChange = withRecordLock(function* (fields, { isUndoable }) {
   return change.id;
 });
 
-function isRefusal(error) {
-  return error instanceof ApiError && !error.isRetryable;
+/** Returns `{ response }`, or `{ isRefused }` after a toast. A retryable failure is thrown. */
+function* sendOrReportRefusal(sendRequest, body) {
+  try {
+    return { response: yield call(callApi, sendRequest, body) };
+  } catch (error) {
+    if (!(error instanceof ApiError) || error.isRetryable) {
+      throw error;
+    }
+    yield put(showToast({ errorCode: error.code, tone: 'error' }));
+    return { isRefused: true };
+  }
 }
 
 function* sendLoadStatus(change) {
   const api = yield getContext('api');
-  try {
-    yield put(loadReceived(yield call(callApi, api.loads.updateStatus, change)));
-  } catch (error) {
-    if (!isRefusal(error)) {
-      throw error;
-    }
-    yield put(showToast({ errorCode: error.code, tone: 'error' }));
-    yield put(syncRequested(['loads']));
-  }
+  const { response, isRefused } = yield call(sendOrReportRefusal, api.loads.updateStatus, change);
+  yield put(isRefused ? syncRequested(['loads']) : loadReceived(response));
 }
 
 function* sendReadMarks({ messageIds, changedAt: readAt }) {
   const api = yield getContext('api');
   for (const messageId of messageIds) {
-    try {
-      yield call(callApi, api.messages.markRead, { messageId, readAt });
-      yield put(messageRead({ messageId, readAt }));
-    } catch (error) {
-      if (!isRefusal(error)) {
-        throw error;
-      }
-      yield put(showToast({ errorCode: error.code, tone: 'error' }));
+    const readMark = { messageId, readAt };
+    const { isRefused } = yield call(sendOrReportRefusal, api.messages.markRead, readMark);
+    if (!isRefused) {
+      yield put(messageRead(readMark));
     }
   }
 }
